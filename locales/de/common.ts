@@ -1,0 +1,56 @@
+import type { common as english } from '../en/common';
+
+export const common: typeof english = {
+  add: 'Hinzufügen',
+  back: 'Zurück',
+  cancel: 'Abbrechen',
+  clear: 'Leeren',
+  close: 'Schließen',
+  confirm: 'Bestätigen',
+  delete: 'Löschen',
+  done: 'Fertig',
+  edit: 'Bearbeiten',
+  loading: 'Wird geladen',
+  retry: 'Erneut versuchen',
+  save: 'Speichern',
+  undo: 'Rückgängig',
+  offline: 'Offline',
+  offlineDetail: 'Änderungen werden später synchronisiert.',
+  notSynced: 'Noch nicht synchronisiert',
+  today: 'Heute',
+  tomorrow: 'Morgen',
+  yesterday: 'Gestern',
+  justNow: 'gerade eben',
+  minutesAgo: 'vor {{minutes}} Min.',
+  hoursAgo: 'vor {{hours}} Std.',
+  daysAgo_one: 'vor {{count}} Tag',
+  daysAgo_other: 'vor {{count}} Tagen',
+  tabs: {
+    index: 'Atlas',
+    keeper: 'Keeper',
+    arbiter: 'Arbiter',
+    cartographer: 'Cartographer',
+    tools: 'Werkzeuge',
+  },
+  discard: {
+    title: 'Änderungen verwerfen?',
+    message: 'Ihre Eingaben wurden nicht gespeichert.',
+    confirm: 'Verwerfen',
+  },
+  missing: {
+    title: 'Hier ist nichts',
+    message: 'Dieser Eintrag wurde gelöscht, oder der Link ist veraltet.',
+    offline: 'Dieser Eintrag ist nicht auf diesem Gerät. Gehen Sie online, um ihn zu öffnen.',
+  },
+  crash: {
+    title: 'Etwas ist schiefgelaufen',
+    message: 'Ihre Daten sind sicher. Versuchen Sie es erneut.',
+  },
+  refused: {
+    title: 'Eine Änderung wurde nicht gespeichert',
+    invalid: 'Ein Teil davon ist zu lang oder ungültig, daher wurde sie zurückgenommen.',
+    readOnly:
+      'Dieser Eintrag lässt sich nicht mehr ändern, daher wurde Ihre Änderung zurückgenommen.',
+    copy: 'Meinen Text kopieren',
+  },
+};

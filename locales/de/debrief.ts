@@ -1,0 +1,3 @@
+import type { debrief as english } from '../en/debrief';
+
+export const debrief: typeof english = {};

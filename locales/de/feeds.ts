@@ -1,0 +1,3 @@
+import type { feeds as english } from '../en/feeds';
+
+export const feeds: typeof english = {};

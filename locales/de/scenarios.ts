@@ -1,0 +1,3 @@
+import type { scenarios as english } from '../en/scenarios';
+
+export const scenarios: typeof english = {};

@@ -1,0 +1,27 @@
+export const errors = {
+  unexpected: 'Something went wrong. Try again.',
+  network: "Dayward can't be reached. Check your connection and try again.",
+  invalidInput: 'Some of that is not valid. Check it and try again.',
+  signedOut: 'Your session has ended. Sign in again.',
+  accountDeleted: 'This account has been deleted.',
+  notFound: 'That item no longer exists.',
+  storageFull: 'This device is out of space. Keep Dayward open until your edits have synced.',
+  dial: {
+    badAddress: 'That is not a web address. It should start with https://.',
+    privateAddress: 'That address is on a private network, which Dayward does not contact.',
+    unknownHost: 'No server has that name. Check the spelling.',
+    unreachable: 'That server is not answering.',
+    timeout: 'That server took too long to answer.',
+    certificate: "That server's certificate can't be trusted.",
+    tooLarge: 'What that address returns is larger than {{megabytes}} MB.',
+    tooManyRedirects: 'That address redirects too many times.',
+  },
+  model: {
+    invalid: "Couldn't read the answer, try again",
+    timeout: 'The assistant took too long to answer. Try again.',
+    busy: 'The assistant is busy. Try again in a minute.',
+    unavailable: 'The assistant is unavailable right now. Try again later.',
+    allowance: "You have used today's AI allowance. It renews at midnight.",
+  },
+  fileTooLarge: '“{{name}}” is larger than {{megabytes}} MB.',
+};

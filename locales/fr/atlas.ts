@@ -1,0 +1,3 @@
+import type { atlas as english } from '../en/atlas';
+
+export const atlas: typeof english = {};

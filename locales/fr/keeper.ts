@@ -1,0 +1,3 @@
+import type { keeper as english } from '../en/keeper';
+
+export const keeper: typeof english = {};

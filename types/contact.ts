@@ -1,0 +1,40 @@
+import { z } from 'zod';
+
+import { emailAddress, instant, localeSchema, type Stored } from './common';
+import { defineCollection } from './define-collection';
+
+export const contactSchema = z.object({
+  name: z.string().min(1).max(200),
+  /** In lower case. */
+  emails: z.array(emailAddress).max(20).default([]),
+  company: z.string().max(200).default(''),
+  cadenceDays: z.int().min(1).max(3_650).default(30),
+  lastInteractionAt: instant.nullable().default(null),
+  driftScore: z.number().min(0).max(1).default(0),
+  notes: z.string().max(10_000).default(''),
+  muted: z.boolean().default(false),
+  /** How drafts address this person; null lets the correspondence decide. */
+  language: localeSchema.nullable().default(null),
+  formality: z.enum(['formal', 'informal']).nullable().default(null),
+});
+export type Contact = Stored<typeof contactSchema>;
+
+export const contacts = defineCollection({
+  schema: contactSchema,
+  owner: {
+    create: true,
+    remove: true,
+    fields: [
+      'name',
+      'emails',
+      'company',
+      'cadenceDays',
+      'lastInteractionAt',
+      'driftScore',
+      'notes',
+      'muted',
+      'language',
+      'formality',
+    ],
+  },
+});

@@ -1,0 +1,22 @@
+import { z } from 'zod';
+
+import { instant, type Stored } from './common';
+import { defineCollection } from './define-collection';
+
+export const feedSchema = z.object({
+  sourceType: z.enum(['rss', 'currentEvents']),
+  url: z.string().nullable(),
+  title: z.string().max(200),
+  keywords: z.array(z.string().max(100)).max(30).default([]),
+  paused: z.boolean().default(false),
+  lastSyncAt: instant.nullable().default(null),
+  /** The key of the text that explains why the last sync failed. */
+  error: z.string().nullable().default(null),
+  createdAt: instant,
+});
+export type Feed = Stored<typeof feedSchema>;
+
+export const feeds = defineCollection({
+  schema: feedSchema,
+  owner: { fields: ['title', 'keywords', 'paused'] },
+});
