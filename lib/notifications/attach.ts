@@ -1,0 +1,3 @@
+import type { Runtime } from '../runtime';
+
+export function attachNotifications(_runtime: Runtime): void {}

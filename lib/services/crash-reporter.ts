@@ -1,0 +1,5 @@
+import type { FailureTrace } from '@/domain/failure-trace';
+
+export interface CrashReporter {
+  report: (trace: FailureTrace) => void;
+}

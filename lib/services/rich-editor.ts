@@ -1,0 +1,1 @@
+export type RichEditorProps = Record<string, never>;
