@@ -1,0 +1,1 @@
+export { ArbiterScreen as default } from '@/screens/arbiter/ArbiterScreen';

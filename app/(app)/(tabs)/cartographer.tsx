@@ -1,0 +1,1 @@
+export { CartographerScreen as default } from '@/screens/cartographer/CartographerScreen';

@@ -1,0 +1,1 @@
+export { KeeperScreen as default } from '@/screens/keeper/KeeperScreen';

@@ -1,0 +1,3 @@
+export function BriefCard(): null {
+  return null;
+}

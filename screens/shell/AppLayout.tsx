@@ -1,0 +1,50 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { Screen } from '@/components/Screen';
+import { Spinner } from '@/components/Spinner';
+import { ProfileContext } from '@/hooks/use-profile';
+import { AccountContext, useSession } from '@/hooks/use-runtime';
+import type { OpenAccount } from '@/lib/session';
+
+import { PlayerProvider } from '../brief/PlayerProvider';
+import { RefusedEditSheet } from './RefusedEditSheet';
+
+const pageOptions = { headerShown: false } as const;
+const modalOptions = {
+  ...pageOptions,
+  presentation: 'fullScreenModal',
+  animation: 'slide_from_bottom',
+} as const;
+
+export function AppLayout(): ReactElement | null {
+  const account = useSession((session) => session.account);
+  return account && <SignedIn key={account.records.uid} account={account} />;
+}
+
+function SignedIn({ account }: { account: OpenAccount }): ReactElement {
+  const profile = useStore(account.records.store, () => account.records.profile);
+  if (!profile)
+    return (
+      <Screen>
+        <Spinner />
+      </Screen>
+    );
+  return (
+    <AccountContext value={account}>
+      <ProfileContext value={profile}>
+        <PlayerProvider>
+          <Stack
+            screenOptions={({ route }) =>
+              route.name.startsWith('(modal)') ? modalOptions : pageOptions
+            }
+          >
+            <Stack.Screen name="(tabs)" />
+          </Stack>
+        </PlayerProvider>
+        <RefusedEditSheet />
+      </ProfileContext>
+    </AccountContext>
+  );
+}
