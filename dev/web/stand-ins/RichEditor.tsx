@@ -1,0 +1,3 @@
+export function RichEditor(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { BackgroundTask } from '@/lib/services/background-task';
+
+export const backgroundTask: BackgroundTask = {};

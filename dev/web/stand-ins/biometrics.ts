@@ -1,0 +1,3 @@
+import type { Biometrics } from '@/lib/services/biometrics';
+
+export const biometrics: Biometrics = {};

@@ -1,0 +1,3 @@
+import type { Dictation } from '@/lib/services/dictation';
+
+export const dictation: Dictation = {};

@@ -1,0 +1,3 @@
+import type { PushService } from '@/lib/services/push-service';
+
+export const push: PushService = {};

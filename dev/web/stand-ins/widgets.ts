@@ -1,0 +1,3 @@
+import type { Widgets } from '@/lib/services/widgets';
+
+export const widgets: Widgets = {};
