@@ -187,9 +187,10 @@ service cloud.firestore {
         && (isValid(request.resource.data));
       function isValid(d) {
         let written = writtenFields(d);
-        return writesOnly(d, written, ['state'])
+        return writesOnly(d, written, ['state', 'stateReason'])
           && isLive()
-          && (!('state' in written) || d.state in ['arrived', 'waiting', 'handled']);
+          && (!('state' in written) || d.state in ['arrived', 'waiting', 'handled'])
+          && (!('stateReason' in written) || d.stateReason in ['newsletter', 'notification', 'autoReply', 'bounce', 'replied', 'filed', 'old', 'byUser'] || d.stateReason == null);
       }
     }
 

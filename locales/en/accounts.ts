@@ -1,1 +1,5 @@
-export const accounts = {};
+export const accounts = {
+  errors: {
+    secretLost: "Dayward no longer has this account's credentials. Reconnect it.",
+  },
+};
