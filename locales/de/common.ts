@@ -53,4 +53,10 @@ export const common: typeof english = {
       'Dieser Eintrag lässt sich nicht mehr ändern, daher wurde Ihre Änderung zurückgenommen.',
     copy: 'Meinen Text kopieren',
   },
+  time: {
+    label: 'Uhrzeit',
+    earlier: '{{minutes}} Minuten früher',
+    later: '{{minutes}} Minuten später',
+    invalid: 'Geben Sie eine Uhrzeit wie 07:30 ein.',
+  },
 };

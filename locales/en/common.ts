@@ -50,4 +50,10 @@ export const common = {
     readOnly: 'This item can no longer be changed, so your edit was undone.',
     copy: 'Copy my text',
   },
+  time: {
+    label: 'Time',
+    earlier: '{{minutes}} minutes earlier',
+    later: '{{minutes}} minutes later',
+    invalid: 'Enter a time such as 07:30.',
+  },
 };

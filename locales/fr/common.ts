@@ -52,4 +52,10 @@ export const common: typeof english = {
     readOnly: 'Cet élément n’est plus modifiable : votre modification a été annulée.',
     copy: 'Copier mon texte',
   },
+  time: {
+    label: 'Heure',
+    earlier: '{{minutes}} minutes plus tôt',
+    later: '{{minutes}} minutes plus tard',
+    invalid: 'Saisissez une heure comme 07:30.',
+  },
 };
