@@ -35,7 +35,7 @@ export class DeviceCopy {
     const pages = await this.disk.read<AnyRecord[]>(
       Array.from({ length: contents.pages }, (_, index) => this.row(index)),
     );
-    if (!pages.every((page) => Array.isArray(page))) return null;
+    if (!pages.every(isPage)) return null;
     this.pages = pages;
     return {
       records: pages.flat(),
@@ -95,4 +95,8 @@ function fillPages(records: AnyRecord[]): AnyRecord[][] {
     room -= characters;
   }
   return pages;
+}
+
+function isPage(row: unknown): row is AnyRecord[] {
+  return Array.isArray(row) && row.every((record?: AnyRecord) => typeof record?.id === 'string');
 }
