@@ -4,11 +4,14 @@ import { instant, recordId, type Stored } from './common';
 import { defineCollection } from './define-collection';
 
 export const directionSchema = z.enum(['owe', 'owed']);
+export type Direction = z.infer<typeof directionSchema>;
+
+export const COMMITMENT_CHARACTERS = 1_000;
 
 export const commitmentSchema = z.object({
   direction: directionSchema,
   contactId: recordId.nullable().default(null),
-  text: z.string().min(1).max(1_000),
+  text: z.string().min(1).max(COMMITMENT_CHARACTERS),
   dueAt: instant.nullable().default(null),
   status: z.enum(['open', 'chased', 'done', 'cancelled']).default('open'),
   sourceType: z.enum(['manual', 'mail', 'debrief', 'chat']).default('manual'),

@@ -14,7 +14,9 @@ export const suggestionSchema = z.object({
   personEmail: emailAddress,
   dueAt: instant.nullable().default(null),
   messageId: recordId,
+  accountId: recordId.nullable().default(null),
   status: z.enum(['open', 'tracked', 'dismissed']).default('open'),
+  /** When the mail was written. */
   createdAt: instant,
 });
 export type Suggestion = Stored<typeof suggestionSchema>;
@@ -22,5 +24,5 @@ export type Suggestion = Stored<typeof suggestionSchema>;
 export const suggestions = defineCollection({
   schema: suggestionSchema,
   owner: { fields: ['status'] },
-  onDevice: { newest: 300, by: 'createdAt' },
+  onDevice: { newest: 300, by: 'createdAt', always: { field: 'status', values: ['open'] } },
 });

@@ -1,1 +1,3 @@
-export const drafts = {};
+export const drafts = {
+  needsConnection: 'Go online to prepare a draft.',
+};

@@ -1,0 +1,120 @@
+import * as german from 'chrono-node/de';
+import * as english from 'chrono-node/en';
+import * as french from 'chrono-node/fr';
+
+import { foldText } from '../fold-text';
+import { addLocalDays, endOfLocalDay, instantAt, localDateOf } from '../local-time';
+import { dateWithoutYear, realDate } from './calendar';
+import { numericRules, spokenRules, type DayRule } from './day-rules';
+
+interface Found {
+  /** Null when the text names a day or time that does not exist. */
+  value: string | null;
+  start: number;
+  end: number;
+}
+
+const TIME =
+  /(?<!\b(?:in|dans|sous|within) )\b(\d\d?)(?:(?:[:.](\d\d))? ?(?:([ap])\.?m\b|uhr\b)|:(\d\d)\b| ?h ?(\d\d)?\b)|(?<![\w-])(?:noon|midday|midi|mittag)\b/;
+const NOT_A_DEADLINE =
+  /^(?:for|pour|pendant|für|während|last|past|vor|il y a)\s|\s(?:ago|before|earlier)$/i;
+/** Any leap year serves where only the place of a date in a sentence matters. */
+const SOME_DAY = '2024-01-01';
+
+/** Folds letter for letter, so that a place in the result is the same place in the text. */
+function foldInPlace(text: string): string {
+  return text.replace(/[^a-z0-9 ]/g, (letter) => {
+    const folded = foldText(letter);
+    return folded.length === 1 ? folded : letter;
+  });
+}
+
+function byRule(rules: DayRule[], folded: string, today: string): Found | null {
+  for (const [pattern, dateFrom] of rules) {
+    const match = pattern.exec(folded);
+    if (match) return foundAt(match, dateFrom(today, match.slice(1)));
+  }
+  return null;
+}
+
+function foundAt(match: RegExpExecArray, value: string | null): Found {
+  return { value, start: match.index, end: match.index + match[0].length };
+}
+
+/** Dates with a month's name, and spans such as "in two weeks". chrono-node knows no zone names. */
+function byChrono(text: string, today: string): Found | null {
+  const reference = { instant: new Date(today), timezone: 0 };
+  const [best] = [english, french, german]
+    .flatMap((language) => language.parse(text, reference))
+    .filter(({ text: phrase, start }) => {
+      const isSpan = /^(?:in|within|dans|innerhalb)\s(?!the (?:morning|afternoon|evening))/i.test(
+        phrase,
+      );
+      const isDate =
+        /\d/.test(phrase) && [...start.tags()].every((tag) => !tag.startsWith('casual'));
+      return (
+        start.isCertain('month') &&
+        /\p{L}{3}/u.test(phrase) &&
+        (isSpan || (isDate && start.isCertain('day'))) &&
+        !NOT_A_DEADLINE.test(phrase)
+      );
+    })
+    .sort((one, other) => other.text.length - one.text.length);
+  if (!best) return null;
+  const part = (name: 'year' | 'month' | 'day'): number => best.start.get(name) ?? 0;
+  const value = best.start.isCertain('year')
+    ? realDate(part('year'), part('month'), part('day'))
+    : dateWithoutYear(part('month'), part('day'), today);
+  return { value, start: best.index, end: best.index + best.text.length };
+}
+
+function findDay(text: string, today: string): Found | null {
+  const folded = foldInPlace(text);
+  return (
+    byRule(numericRules, folded, today) ??
+    byChrono(text, today) ??
+    byRule(spokenRules, folded, today)
+  );
+}
+
+function findTime(text: string): Found | null {
+  const match = TIME.exec(foldInPlace(text));
+  if (!match) return null;
+  const [, hours = '12', withSuffix, half, afterColon, afterH] = match;
+  const hour = half ? (Number(hours) % 12) + (half === 'p' ? 12 : 0) : Number(hours);
+  const minute = withSuffix ?? afterColon ?? afterH ?? '00';
+  if (hour > 23 || Number(minute) > 59) return null;
+  return foundAt(match, `${String(hour).padStart(2, '0')}:${minute}`);
+}
+
+/** The words of a sentence that say when, in English, French or German. */
+export function findDuePhrase(sentence: string): string | null {
+  const parts = [findDay(sentence, SOME_DAY), findTime(sentence)].filter((part) => part !== null);
+  const [first] = parts;
+  if (!first) return null;
+  const near = parts.filter(({ start, end }) => start - first.end < 16 && first.start - end < 16);
+  return sentence.slice(
+    Math.min(...near.map(({ start }) => start)),
+    Math.max(...near.map(({ end }) => end)),
+  );
+}
+
+/**
+ * When a phrase such as "Friday", "demain 15h" or "bis 15.1." runs out, counted from when it was
+ * written. A day without a time lasts until its end in `zone`.
+ */
+export function resolveDueDate(
+  phrase: string | null | undefined,
+  writtenAt: number,
+  zone: string,
+): number | null {
+  const text = phrase?.normalize().replace(/\s+/g, ' ').trim();
+  if (!text) return null;
+  const today = localDateOf(writtenAt, zone);
+  const day = findDay(text, today);
+  const time = findTime(text)?.value;
+  if (day?.value) return time ? instantAt(day.value, time, zone) : endOfLocalDay(day.value, zone);
+  if (day || !time) return null;
+  const isStillToCome = instantAt(today, time, zone) >= writtenAt;
+  return instantAt(isStillToCome ? today : addLocalDays(today, 1), time, zone);
+}
