@@ -12,6 +12,8 @@ export const signalSchema = z.object({
   summary: z.string(),
   sourceName: z.string(),
   publishedAt: instant,
+  /** When a sync first found the item. Pruning counts from then. */
+  foundAt: instant.nullable().default(null),
   lat: z.number().nullable().default(null),
   lng: z.number().nullable().default(null),
   /** ISO alpha-2 codes of the countries that the text names, best first. */
