@@ -40,6 +40,11 @@ export function weekdayNextWeek(weekday: number, today: string): string {
   return addLocalDays(today, 7 - weekdayOf(today) + weekday);
 }
 
+export function addWorkingDays(today: string, count: number): string {
+  const reached = Math.min(weekdayOf(today), 4) + count;
+  return addLocalDays(today, Math.floor(reached / 5) * 7 + (reached % 5) - weekdayOf(today));
+}
+
 export function endOfMonth(today: string, monthsAhead = 0): string {
   const { year, month } = partsOf(today);
   return dateOf(year, month + monthsAhead + 1, 0);

@@ -1,5 +1,6 @@
 import { addLocalDays } from '../local-time';
 import {
+  addWorkingDays,
   comingWeekday,
   dateWithoutYear,
   endOfMonth,
@@ -50,7 +51,7 @@ function slashedDate(today: string, [first, second, year]: string[]): string | n
     numericDate(today, second, first, year),
   ];
   const dates = readings.filter((date) => date !== null).sort();
-  return dates.find((date) => date >= addLocalDays(today, -7)) ?? dates.at(-1) ?? null;
+  return dates.find((date) => date >= today) ?? dates.at(-1) ?? null;
 }
 
 function dayOfMonth(today: string, groups: string[]): string | null {
@@ -60,6 +61,10 @@ function dayOfMonth(today: string, groups: string[]): string | null {
 }
 
 export const numericRules: DayRule[] = [
+  [
+    words('(\\d\\d?) (?:(?:business|working) days?|jours? ouvr\\w+|(?:werk|arbeits)tag\\w*)'),
+    (today, [count]) => addWorkingDays(today, Number(count)),
+  ],
   [
     /\b(\d{4})-(\d\d)-(\d\d)\b/,
     (today, [year, month, day]) => numericDate(today, day, month, year),

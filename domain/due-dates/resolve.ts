@@ -18,6 +18,7 @@ const TIME =
   /(?<!\b(?:in|dans|sous|within) )\b(\d\d?)(?:(?:[:.](\d\d))? ?(?:([ap])\.?m\b|uhr\b)|:(\d\d)\b| ?h ?(\d\d)?\b)|(?<![\w-])(?:noon|midday|midi|mittag)\b/;
 const NOT_A_DEADLINE =
   /^(?:for|pour|pendant|für|während|last|past|vor|il y a)\s|\s(?:ago|before|earlier)$/i;
+const DEADLINE = /\b(?:by|before|no later than|d['’]ici|avant|bis|spätestens)(?: \S+){1,6}/i;
 /** Any leap year serves where only the place of a date in a sentence matters. */
 const SOME_DAY = '2024-01-01';
 
@@ -41,15 +42,20 @@ function foundAt(match: RegExpExecArray, value: string | null): Found {
   return { value, start: match.index, end: match.index + match[0].length };
 }
 
+/** Swaps the words before a span for those that chrono-node knows, keeping every place. */
+function withKnownLeads(text: string): string {
+  return text
+    .replace(/\b(?:d['’]ici|sous)(?= )/gi, (lead) => 'dans'.padEnd(lead.length))
+    .replace(/\b(?:innerhalb(?: von)?|binnen)(?= )/gi, (lead) => 'in'.padEnd(lead.length));
+}
+
 /** Dates with a month's name, and spans such as "in two weeks". chrono-node knows no zone names. */
 function byChrono(text: string, today: string): Found | null {
   const reference = { instant: new Date(today), timezone: 0 };
   const [best] = [english, french, german]
-    .flatMap((language) => language.parse(text, reference))
+    .flatMap((language) => language.parse(withKnownLeads(text), reference))
     .filter(({ text: phrase, start }) => {
-      const isSpan = /^(?:in|within|dans|innerhalb)\s(?!the (?:morning|afternoon|evening))/i.test(
-        phrase,
-      );
+      const isSpan = /^(?:in|within|dans)\s(?!the (?:morning|afternoon|evening))/i.test(phrase);
       const isDate =
         /\d/.test(phrase) && [...start.tags()].every((tag) => !tag.startsWith('casual'));
       return (
@@ -87,8 +93,7 @@ function findTime(text: string): Found | null {
   return foundAt(match, `${String(hour).padStart(2, '0')}:${minute}`);
 }
 
-/** The words of a sentence that say when, in English, French or German. */
-export function findDuePhrase(sentence: string): string | null {
+function phraseIn(sentence: string): string | null {
   const parts = [findDay(sentence, SOME_DAY), findTime(sentence)].filter((part) => part !== null);
   const [first] = parts;
   if (!first) return null;
@@ -97,6 +102,12 @@ export function findDuePhrase(sentence: string): string | null {
     Math.min(...near.map(({ start }) => start)),
     Math.max(...near.map(({ end }) => end)),
   );
+}
+
+/** The words of a sentence that say when. Among several dates, the one after "by" is the deadline. */
+export function findDuePhrase(sentence: string): string | null {
+  const deadline = DEADLINE.exec(sentence);
+  return (deadline && phraseIn(deadline[0])) ?? phraseIn(sentence);
 }
 
 /**

@@ -1,0 +1,34 @@
+/** "ich schicke", "schicken wir", or a sentence that leaves its "ich" out. */
+function firstPerson(stems: string): string {
+  return `(?:\\bich (?:${stems})e?|\\bwir (?:${stems})e?n|\\b(?:${stems})(?:e? ich|e?n wir)|^(?:${stems})e(?= (?:mich|dir|ihnen|euch)))\\b`;
+}
+
+const FUTURE = new RegExp(firstPerson('werd'));
+/** States, feelings and the passive, which are built with "werden" too. */
+const NO_DEED =
+  /\b(?:sein|haben|mussen|konnen|brauchen|vermissen|sehen|(?:ab|an|auf|aus|ein|zu)?ge(?!ben|hen|stalten|nehmigen)\w+(?:t|en))$/;
+const INFINITIVE = /(?:[^i]en|iehen|[elu]n|ern)(?:$| (?:und|wenn|sobald|bis)\b)/;
+const PLEDGES = [
+  firstPerson('versprech|ubernehm|erledig'),
+  `${firstPerson('kummer|verpflicht')} (?:mich|uns)`,
+  `${firstPerson('meld')} (?:mich|uns)(?: (?:wieder|dann|dazu|nochmal))*(?: bei (?:ihnen|dir|euch))?$`,
+  `${firstPerson('geb|sag|halt')}.* (?:bescheid|auf dem laufenden)`,
+  `${firstPerson('reich|liefer')}.* nach$`,
+].map((source) => new RegExp(source));
+/** The present tense promises only together with a time to come. */
+const PRESENT = new RegExp(
+  `${firstPerson('schick|(?:uber)?send|mail|meld|ruf|liefer|bring|geb|mach|pruf|uberpruf|klar|schau|seh|les|schreib|antwort|bereit|erstell|stell|leit|uberweis|(?:be)?zahl|buch|reservier|organisier|unterschreib|bestatig|uberarbeit|frag|(?:be)?sprech|komm|reich|lass|informier|besorg')}|\\b(?:(?:sie|ihr|du) (?:erhalt|bekomm)\\w+|(?:erhalt|bekomm)\\w+ (?:sie|ihr|du))\\b`,
+);
+const SOON =
+  /\b(?:gleich|spater|nachher|bald|demnachst|umgehend|zeitnah|sofort|in kurze|schnellstmoglich|wie moglich|nachsten tagen)\b/;
+const NO_PROMISE =
+  /\b(?:nicht|nichts|nie|niemals|kein\w*|kaum|vielleicht|eventuell|hoffentlich|anbei|hiermit|im anhang|in der anlage)\b/;
+
+export function promisesInGerman(clause: string, saysWhen: () => boolean): boolean {
+  if (NO_PROMISE.test(clause)) return false;
+  return (
+    (FUTURE.test(clause) && INFINITIVE.test(clause) && !NO_DEED.test(clause)) ||
+    PLEDGES.some((pledge) => pledge.test(clause)) ||
+    (PRESENT.test(clause) && (SOON.test(clause) || saysWhen()))
+  );
+}
