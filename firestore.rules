@@ -166,14 +166,15 @@ service cloud.firestore {
         && (isTombstone(request.resource.data) || isValid(request.resource.data));
       function isValid(d) {
         let written = writtenFields(d);
-        return writesOnly(d, written, ['title', 'startAt', 'endAt', 'allDayDate', 'location', 'attendeeContactIds'])
+        return writesOnly(d, written, ['title', 'startAt', 'endAt', 'allDayDate', 'location', 'attendeeContactIds', 'debriefSkipped'])
           && d.keys().hasAll(['title', 'startAt', 'endAt'])
           && (!('title' in written) || d.title is string && d.title.size() <= 500)
           && (!('startAt' in written) || d.startAt is int)
           && (!('endAt' in written) || d.endAt is int)
           && (!('allDayDate' in written) || d.allDayDate is string && d.allDayDate.matches("^[0-9]{4}-[0-9]{2}-[0-9]{2}$") || d.allDayDate == null)
           && (!('location' in written) || d.location is string && d.location.size() <= 500)
-          && (!('attendeeContactIds' in written) || d.attendeeContactIds is list && d.attendeeContactIds.size() <= 100 && d.attendeeContactIds.join('').size() <= 20000);
+          && (!('attendeeContactIds' in written) || d.attendeeContactIds is list && d.attendeeContactIds.size() <= 100 && d.attendeeContactIds.join('').size() <= 20000)
+          && (!('debriefSkipped' in written) || d.debriefSkipped is bool);
       }
     }
 
@@ -220,9 +221,10 @@ service cloud.firestore {
         && (isTombstone(request.resource.data) || isValid(request.resource.data));
       function isValid(d) {
         let written = writtenFields(d);
-        return writesOnly(d, written, ['meetingId', 'text', 'writtenAt'])
+        return writesOnly(d, written, ['meetingId', 'contactIds', 'text', 'writtenAt'])
           && d.keys().hasAll(['text', 'writtenAt'])
           && (!('meetingId' in written) || d.meetingId is string && d.meetingId.size() >= 1 && d.meetingId.size() <= 200 && d.meetingId.matches("^[^/]+$") || d.meetingId == null)
+          && (!('contactIds' in written) || d.contactIds is list && d.contactIds.size() <= 100 && d.contactIds.join('').size() <= 20000)
           && (!('text' in written) || d.text is string && d.text.size() <= 20000)
           && (!('writtenAt' in written) || d.writtenAt is int);
       }

@@ -17,7 +17,10 @@ export const meetingSchema = z.object({
   /** Null for a meeting added by hand. */
   accountId: recordId.nullable().default(null),
   cueCard: cueCardSchema.nullable().default(null),
+  /** The saved debrief, and the note that it made unless the user kept none. */
+  debriefId: recordId.nullable().default(null),
   debriefNoteId: recordId.nullable().default(null),
+  debriefSkipped: z.boolean().default(false),
 });
 export type Meeting = Stored<typeof meetingSchema>;
 
@@ -26,7 +29,15 @@ export const meetings = defineCollection({
   owner: {
     create: true,
     remove: true,
-    fields: ['title', 'startAt', 'endAt', 'allDayDate', 'location', 'attendeeContactIds'],
+    fields: [
+      'title',
+      'startAt',
+      'endAt',
+      'allDayDate',
+      'location',
+      'attendeeContactIds',
+      'debriefSkipped',
+    ],
   },
   onDevice: { newest: 1_500, by: 'startAt' },
 });

@@ -1,0 +1,38 @@
+import { chunk } from '@/domain/lists';
+import type { Fact } from '@/types/fact';
+
+import type { UserScope } from '../records/user-scope';
+
+const VALUES_PER_QUERY = 30;
+const MOST_FACTS = 40;
+
+export type PromptFact = Pick<Fact, 'id' | 'subjectContactId' | 'statement' | 'userCorrected'>;
+
+/** What may be told to the model of the user and these contacts: corrections first, nothing marked wrong. */
+export async function factsForPrompt(
+  user: UserScope,
+  contactIds: readonly string[],
+): Promise<PromptFact[]> {
+  const found = await Promise.all([
+    ...chunk([...new Set(contactIds)], VALUES_PER_QUERY).map((ids) =>
+      user.list('facts', (all) => all.where('subjectContactId', 'in', ids)),
+    ),
+    user.list('facts', (all) => all.where('subjectContactId', '==', null)),
+  ]);
+  return found
+    .flat()
+    .filter(({ markedWrong }) => !markedWrong)
+    .sort(
+      (a, b) =>
+        Number(b.userCorrected) - Number(a.userCorrected) ||
+        Number(!a.subjectContactId) - Number(!b.subjectContactId) ||
+        b.confidence - a.confidence,
+    )
+    .slice(0, MOST_FACTS)
+    .map(({ id, subjectContactId, statement, userCorrected }) => ({
+      id,
+      subjectContactId,
+      statement,
+      userCorrected,
+    }));
+}

@@ -1,0 +1,40 @@
+import { DAY } from '@/constants/time';
+import type { Meeting } from '@/types/meeting';
+
+import { addLocalDays, localDateOf, startOfLocalDay } from './local-time';
+
+type Timed = Pick<Meeting, 'startAt' | 'endAt' | 'allDayDate'>;
+
+const DEBRIEF_OFFERED_FOR = 3 * DAY;
+
+/** The local date on which a meeting starts. */
+export function meetingDate(meeting: Timed, zone: string): string {
+  return meeting.allDayDate ?? localDateOf(meeting.startAt, zone);
+}
+
+/** The meetings of a local date: all-day events that cover it, then the others by their start. */
+export function meetingsOn<Item extends Timed>(
+  meetings: readonly Item[],
+  date: string,
+  zone: string,
+): Item[] {
+  const dayStart = startOfLocalDay(date, zone);
+  const dayEnd = startOfLocalDay(addLocalDays(date, 1), zone);
+  return meetings
+    .filter(({ allDayDate, startAt, endAt }) => {
+      if (allDayDate === null) return startAt >= dayStart && startAt < dayEnd;
+      const days = Math.max(1, Math.round((endAt - startAt) / DAY));
+      return allDayDate <= date && date < addLocalDays(allDayDate, days);
+    })
+    .sort((a, b) => Number(!a.allDayDate) - Number(!b.allDayDate) || a.startAt - b.startAt);
+}
+
+/** A meeting with other people that ended lately, and was neither debriefed nor skipped. */
+export function wantsDebrief(meeting: Meeting, now: number): boolean {
+  const isAlone =
+    meeting.accountId !== null &&
+    meeting.attendees.length + meeting.attendeeContactIds.length === 0;
+  const isSettled = meeting.debriefId ?? meeting.debriefNoteId ?? meeting.debriefSkipped;
+  if (isAlone || isSettled || meeting.allDayDate !== null) return false;
+  return meeting.endAt <= now && now - meeting.endAt < DEBRIEF_OFFERED_FOR;
+}
