@@ -1,3 +1,62 @@
 import type { scenarios as english } from '../en/scenarios';
 
-export const scenarios: typeof english = {};
+export const scenarios: typeof english = {
+  title: 'Szenario',
+  new: 'Neues Szenario',
+  percent: '{{value}} %',
+  empty: {
+    title: 'Noch keine Szenarien',
+    message: 'Stellen Sie eine Was-wäre-wenn-Frage und sehen Sie drei mögliche Ausgänge.',
+  },
+  horizon: {
+    week: 'Eine Woche',
+    month: 'Ein Monat',
+    year: 'Ein Jahr',
+  },
+  watchedSigns_one: '{{count}} Anzeichen beobachtet',
+  watchedSigns_other: '{{count}} Anzeichen beobachtet',
+  found_one: '{{count}} passende Meldung in Ihren Feeds',
+  found_other: '{{count}} passende Meldungen in Ihren Feeds',
+  form: {
+    premise: 'Annahme',
+    premiseExample: 'Was, wenn sich der Gaspreis diesen Winter verdoppelt?',
+    premiseMissing: 'Nennen Sie die Annahme, die Sie durchspielen möchten.',
+    premiseTooLong: 'Die Annahme darf höchstens 1.000 Zeichen haben.',
+    horizon: 'Zeithorizont',
+    factors: 'Faktoren',
+    factorsHint: 'Was könnte den Ausgang beeinflussen? Nennen Sie ein bis acht Dinge.',
+    factor: 'Faktor {{number}}',
+    factorExample: 'Speicherstände',
+    addFactor: 'Faktor hinzufügen',
+    removeFactor: 'Faktor {{number}} entfernen',
+    factorsMissing: 'Nennen Sie mindestens einen Faktor.',
+    tooManyFactors: 'Ein Szenario hat höchstens acht Faktoren.',
+    run: 'Szenario durchspielen',
+    offline: 'Ein Szenario braucht eine Verbindung.',
+  },
+  ask: 'Cartographer fragen',
+  likelihood: 'Wahrscheinlichkeit',
+  signs: 'Frühe Anzeichen',
+  risks: 'Risiken',
+  evidence: 'Belege',
+  basis: 'Gestützt auf',
+  estimate:
+    'Die Wahrscheinlichkeiten sind eine Schätzung des Assistenten vom {{date}}, keine Prognose.',
+  watch: {
+    start: 'Beobachten',
+    active: 'Beobachtet',
+    seenOnce: 'Einmal gesehen',
+    seenTwice: 'Zweimal gesehen',
+    seenOften: '{{times}}-mal gesehen',
+    title: 'Anzeichen beobachten',
+    keywords: 'Stichwörter',
+    hint: 'Trennen Sie sie mit Kommas. Meldungen aus Ihren Feeds mit einem davon werden hier angehängt und im nächsten Briefing erwähnt.',
+    missing: 'Geben Sie mindestens ein Stichwort an.',
+    stop: 'Nicht mehr beobachten',
+  },
+  remove: {
+    action: 'Szenario löschen',
+    title: 'Dieses Szenario löschen?',
+    message: 'Seine Ausgänge, beobachteten Anzeichen und Belege werden mit gelöscht.',
+  },
+};
