@@ -191,7 +191,7 @@ service cloud.firestore {
         return writesOnly(d, written, ['state', 'stateReason'])
           && isLive()
           && (!('state' in written) || d.state in ['arrived', 'waiting', 'handled'])
-          && (!('stateReason' in written) || d.stateReason in ['newsletter', 'notification', 'autoReply', 'bounce', 'replied', 'filed', 'old', 'byUser'] || d.stateReason == null);
+          && (!('stateReason' in written) || d.stateReason in ['newsletter', 'notification', 'autoReply', 'bounce', 'replied', 'newerMail', 'filed', 'old', 'byUser'] || d.stateReason == null);
       }
     }
 

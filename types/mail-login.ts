@@ -17,3 +17,20 @@ export const mailLoginSchema = z.object({
   providerId: z.string().nullable().default(null),
 });
 export type MailLogin = z.infer<typeof mailLoginSchema>;
+
+export const mailboxAddress = z.string().trim().toLowerCase().max(254).pipe(z.email());
+
+export const passwordLoginSchema = mailLoginSchema
+  .omit({ providerId: true })
+  .extend({ address: mailboxAddress, password: z.string().min(1).max(1_000) });
+
+export const mailProviderSchema = z.object({
+  id: z.string().min(1),
+  name: z.string().min(1),
+  domains: z.array(z.string().toLowerCase()).default([]),
+  imap: mailServerSchema,
+  smtp: mailServerSchema,
+  /** Which password it takes from a mail program. */
+  password: z.enum(['usual', 'app', 'none']).default('usual'),
+});
+export type MailProvider = z.infer<typeof mailProviderSchema> & { hasOAuth: boolean };

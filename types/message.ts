@@ -35,7 +35,7 @@ export const messageSchema = z.object({
   state: z.enum(['arrived', 'waiting', 'handled']),
   /** Why it is in its state. `byUser` also marks mail that the user moved back. */
   stateReason: z
-    .enum([...automaticKinds, 'replied', 'filed', 'old', 'byUser'])
+    .enum([...automaticKinds, 'replied', 'newerMail', 'filed', 'old', 'byUser'])
     .nullable()
     .default(null),
 });

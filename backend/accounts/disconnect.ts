@@ -1,0 +1,55 @@
+import { unfiledMailOf } from '../mailbox/sent-folder';
+import { cursorDocument } from '../mailbox/sync/cursor';
+import { jobDocument, LEASE_MS, plannedJob } from '../jobs/store';
+import type { UserScope } from '../records/user-scope';
+import { secretDocument } from './secrets';
+
+export const CLEAR_JOB = 'clearDisconnected';
+const RECORDS_PER_ROUND = 1_600;
+
+function disconnected(user: UserScope): FirebaseFirestore.CollectionReference {
+  return user.privateCollection('disconnectedAccounts');
+}
+
+async function removeSynced(
+  user: UserScope,
+  collection: 'messages' | 'meetings',
+  accountId: string,
+): Promise<void> {
+  const synced = user.collection(collection).where('accountId', '==', accountId);
+  for (;;) {
+    const { docs } = await synced.select().limit(RECORDS_PER_ROUND).get();
+    await user.writeEach(docs, (transaction, { id }) => transaction.remove(collection, id));
+    if (docs.length < RECORDS_PER_ROUND) return;
+  }
+}
+
+/** Removes the mail and meetings of every account that has been disconnected. */
+export async function clearDisconnected(user: UserScope): Promise<void> {
+  for (const { id, ref } of (await disconnected(user).get()).docs) {
+    if (!(await user.get('accounts', id))) {
+      await Promise.all([removeSynced(user, 'messages', id), removeSynced(user, 'meetings', id)]);
+    }
+    await user.transact(({ firestore }) => void firestore.delete(ref));
+  }
+}
+
+/** The account and its secret go at once, which also stops a sync that is under way. */
+export async function disconnectAccount(user: UserScope, accountId: string): Promise<void> {
+  const { server, uid } = user;
+  await user.transact(async (transaction) => {
+    const { firestore } = transaction;
+    if (!(await transaction.get('accounts', accountId))) return;
+    const unfiled = await firestore.get(unfiledMailOf(user, accountId).select());
+    for (const { ref } of unfiled.docs) firestore.delete(ref);
+    firestore.delete(secretDocument(user, accountId)).delete(cursorDocument(user, accountId));
+    transaction.remove('accounts', accountId);
+    firestore.set(disconnected(user).doc(accountId), {});
+    // In case this request does not live to finish.
+    firestore.set(
+      jobDocument(server, uid, CLEAR_JOB),
+      plannedJob(uid, CLEAR_JOB, server.now() + LEASE_MS),
+    );
+  });
+  await clearDisconnected(user);
+}

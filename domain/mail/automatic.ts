@@ -1,0 +1,58 @@
+import type { AutomaticKind } from '@/types/message';
+
+/** The headers that `automaticKindOf` looks at. */
+export const automaticHeaders = [
+  'auto-submitted',
+  'content-type',
+  'list-id',
+  'list-unsubscribe',
+  'precedence',
+  'return-path',
+  'x-autoreply',
+  'x-autorespond',
+  'x-failed-recipients',
+] as const;
+
+interface Envelope {
+  fromEmail: string;
+  subject: string;
+  header: (name: (typeof automaticHeaders)[number]) => string;
+}
+
+const MAIL_SYSTEM = /^(mailer-daemon|mail-daemon|postmaster)(@|$)/;
+const NO_REPLY =
+  /(^|[-_.+])(no[-_.]?reply|do[-_.]?not[-_.]?reply|ne[-_.]?pas[-_.]?repondre|keine[-_.]?antwort|notifications?)([-_.+][^@]*)?@/;
+const AUTO_REPLY_SUBJECT =
+  /^(auto(matic)?[- ]?(reply|response?)|out of (the )?office( auto-?reply)?|réponse automatique|automatische antwort|abwesenheitsnotiz)\s*:/i;
+
+/** Which kind of program wrote the mail, or null when a person did. */
+export function automaticKindOf({ fromEmail, subject, header }: Envelope): AutomaticKind | null {
+  const autoSubmitted = header('auto-submitted').toLowerCase();
+  const precedence = header('precedence').toLowerCase();
+  const contentType = header('content-type').toLowerCase();
+
+  if (
+    MAIL_SYSTEM.test(fromEmail) ||
+    header('x-failed-recipients') ||
+    contentType.includes('delivery-status')
+  )
+    return 'bounce';
+  if (
+    autoSubmitted.startsWith('auto-replied') ||
+    precedence === 'auto_reply' ||
+    header('x-autoreply') ||
+    header('x-autorespond') ||
+    AUTO_REPLY_SUBJECT.test(subject)
+  )
+    return 'autoReply';
+  if (header('list-id') || header('list-unsubscribe') || /^(bulk|list|junk)$/.test(precedence))
+    return 'newsletter';
+  if (
+    autoSubmitted.startsWith('auto') ||
+    contentType.startsWith('multipart/report') ||
+    header('return-path') === '<>' ||
+    NO_REPLY.test(fromEmail)
+  )
+    return 'notification';
+  return null;
+}

@@ -1,0 +1,68 @@
+/*
+ * Anyone can send mail, and the reply parsers on npm take cubic time on some texts. So each
+ * pattern here sees a few short lines at most, and the whole takes linear time.
+ */
+const LONGEST_ATTRIBUTION = 300;
+
+const QUOTED = /^\s{0,3}>/;
+const SEPARATOR =
+  /^[-_\s]*(original message|reply message|forwarded message|begin forwarded message|(message|mail|e-mail) (d['’]origine|original|transféré)|début du message (transféré|réexpédié)|(ursprüngliche|weitergeleitete) nachricht|original-?nachricht|anfang der weitergeleiteten nachricht)\s?[-_:]+$/i;
+/** Outlook's apps put this link below the reply and above whatever it answers. */
+const OUTLOOK_FOOTER = /\bOutlook\b.{0,30}[<[]https:\/\/aka\.ms\/\w+[>\]]$/;
+const FROM_HEADER = /^\*?(from|de|von|van|da|expéditeur)\s?:/i;
+const OTHER_HEADER =
+  /^\*?(sent|date|to|subject|envoyé|à|pour|objet|gesendet|datum|an|betreff|verzonden|aan|inviato|a|enviado|para)( el| le)?\s?:/i;
+
+const OPENS_WITH_DATE = /^[-\s]*(on|le|am|el|il|em|op|den)\s.{0,40}\d/i;
+const ENDS_WITH_WROTE = /\s(wrote|a\s+écrit|schrieb|escribió|ha scritto|escreveu)\s?:?[-\s]*$/i;
+const WROTE_THEN_NAME = /\s(schrieb|schreef|skrev)\s.+:$/;
+const DATE = /\d{4}|\d[./]\d\d?[./]\d\d/;
+const ADDRESS = /\S@\S/;
+const CLOCK_TIME = /\d:\d\d/;
+
+/** "On 7 January 2027, Jonas wrote:", in any language where a quotation follows. */
+function isAttribution(lines: string[], isAboveQuotation: boolean): boolean {
+  const text = lines.join(' ');
+  if (text.length > LONGEST_ATTRIBUTION || lines.includes('')) return false;
+  const saysWrote = ENDS_WITH_WROTE.test(text) || WROTE_THEN_NAME.test(text);
+  if (saysWrote && OPENS_WITH_DATE.test(lines[0] ?? '') && DATE.test(text)) return true;
+  if (!isAboveQuotation || !/[:：]$/.test(text)) return false;
+  if (saysWrote && lines.length === 1) return true;
+  return DATE.test(lines[0] ?? '') && (ADDRESS.test(text) || CLOCK_TIME.test(text));
+}
+
+function startsEarlierMail([line = '', ...following]: string[]): boolean {
+  if (line.length > LONGEST_ATTRIBUTION) return false;
+  if (SEPARATOR.test(line) || OUTLOOK_FOOTER.test(line)) return true;
+  const isHeader = (text: string): boolean => FROM_HEADER.test(text) || OTHER_HEADER.test(text);
+  if (!isHeader(line)) return false;
+  const headers = [line, ...following.filter(Boolean).slice(0, 4)].filter(isHeader);
+  const opensWithSender = [line, ...following.slice(0, 2)].some((text) => FROM_HEADER.test(text));
+  return opensWithSender && headers.length >= 3;
+}
+
+/** What the sender wrote: replies between quoted lines and the signature stay. */
+export function withoutQuotation(text: string): string {
+  const original = text.replace(/\r\n?/g, '\n').split('\n');
+  const lines = original.map((line) => line.trim());
+  const isQuotedFrom = (index: number): boolean =>
+    QUOTED.test(lines.slice(index, index + 4).find(Boolean) ?? '');
+
+  const kept: string[] = [];
+  for (let index = 0; index < lines.length; index++) {
+    const line = original[index] ?? '';
+    if (QUOTED.test(line)) continue;
+    if (startsEarlierMail(lines.slice(index, index + 9))) break;
+    const length = [1, 2, 3].find((count) =>
+      isAttribution(lines.slice(index, index + count), isQuotedFrom(index + count)),
+    );
+    if (!length) kept.push(line === '-- ' ? line : line.trimEnd());
+    else if (isQuotedFrom(index + length)) index += length - 1;
+    else break;
+  }
+  while (kept.length > 0 && /^[-_=\s]*$/.test(kept[kept.length - 1] ?? '')) kept.pop();
+  return kept
+    .join('\n')
+    .replace(/\n{3,}/g, '\n\n')
+    .trim();
+}
