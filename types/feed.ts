@@ -3,6 +3,12 @@ import { z } from 'zod';
 import { instant, type Stored } from './common';
 import { defineCollection } from './define-collection';
 
+export const typedAddressSchema = z
+  .string()
+  .trim()
+  .min(1, 'feeds.errors.addressMissing')
+  .max(2_000, 'errors.dial.badAddress');
+
 export const keywordsSchema = z
   .array(z.string().max(100, 'feeds.errors.keywordTooLong'))
   .max(30, 'feeds.errors.tooManyKeywords');

@@ -1,0 +1,37 @@
+import { escapeUTF8 } from 'entities';
+
+import { AppError } from '@/domain/app-error';
+
+import { plainText } from './reader/plain-text';
+import { decodeText, findAll, parseXml } from './reader/xml';
+
+export interface ListedFeed {
+  title: string;
+  url: string;
+}
+
+/** Every feed of an OPML file, at any depth and in file order. */
+export function readOpml(bytes: Buffer): ListedFeed[] {
+  const document = parseXml(decodeText(bytes));
+  if (findAll(document, ['opml']).length === 0) throw new AppError('feeds.errors.notOpml');
+  return findAll(document, ['outline']).flatMap(({ attributes: { xmlurl, title, text } }) => {
+    const url = xmlurl?.trim();
+    return url ? { url, title: plainText(title || text || url) } : [];
+  });
+}
+
+export function writeOpml(feeds: readonly ListedFeed[]): string {
+  const outlines = feeds.map(({ title, url }) => {
+    const name = escapeUTF8(title);
+    return `    <outline type="rss" text="${name}" title="${name}" xmlUrl="${escapeUTF8(url)}"/>`;
+  });
+  return [
+    '<?xml version="1.0" encoding="UTF-8"?>',
+    '<opml version="2.0">',
+    '  <head><title>Dayward</title></head>',
+    '  <body>',
+    ...outlines,
+    '  </body>',
+    '</opml>\n',
+  ].join('\n');
+}

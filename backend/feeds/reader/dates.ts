@@ -1,0 +1,26 @@
+import * as chrono from 'chrono-node';
+
+const ISO = /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?) ?(Z|[+-]\d\d:?\d\d)?)?$/i;
+const RFC_822 =
+  /^(?:\p{L}+\.?, ?)?(\d\d? [a-z]{3} \d\d(?:\d\d)? \d\d?:\d\d(?::\d\d)? (?:[+-]\d\d:?\d\d|GMT|UTC?|Z|[ECMP][SD]T))$/iu;
+/** 01/02/2027 is January to one publisher and February to another. */
+const AMBIGUOUS = /^(0?\d|1[0-2])\/(0?\d|1[0-2])\//;
+const WEEKDAY = /^\p{L}+\.?, ?/u;
+
+/** The instant that a feed's date names, in UTC where it gives no zone. Null when it is unclear. */
+export function readDate(written = ''): number | null {
+  const text = written.replace(/\s+/g, ' ').trim();
+  if (!text || text.length > 80) return null;
+  const [, date, time = '00:00', zone = 'Z'] = ISO.exec(text) ?? [];
+  const standard = Date.parse(date ? `${date}T${time}${zone}` : (RFC_822.exec(text)?.[1] ?? ''));
+  return Number.isNaN(standard) ? readFreeDate(text.replace(WEEKDAY, '')) : standard;
+}
+
+function readFreeDate(text: string): number | null {
+  if (AMBIGUOUS.test(text)) return null;
+  for (const language of /^\d+\./.test(text) ? [chrono.de] : [chrono.en, chrono.fr, chrono.de]) {
+    const start = language.parse(text, { timezone: 0 })[0]?.start;
+    if (start?.isCertain('year') && start.isCertain('day')) return start.date().getTime();
+  }
+  return null;
+}

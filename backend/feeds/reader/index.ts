@@ -1,0 +1,37 @@
+import { Parser } from 'htmlparser2';
+
+import { webLink, type FeedDocument } from './entry';
+import { readJsonFeed } from './json-feed';
+import { decodeText } from './xml';
+import { readXmlFeed } from './xml-feed';
+
+/** A file, with its address and headers if it was fetched. */
+interface Download {
+  body: Buffer;
+  url?: string;
+  headers?: Record<string, string | undefined>;
+}
+
+const FEED_TYPE = /(rss|atom|rdf)\+xml|feed\+json/i;
+const FEED_PATH = /[/.](feed|rss|atom)(\.xml|\/)?$/i;
+const PAGE_CHARACTERS = 300_000;
+
+/** Reads RSS, Atom, RDF or JSON Feed. Null for anything else. */
+export function readFeed({ body, url, headers }: Download): FeedDocument | null {
+  // Neither XML nor JSON allows control characters, but text pasted into an article brings them.
+  const text = decodeText(body, headers?.['content-type']).replace(/[^\P{Cc}\x7f-\x9f]/gu, ' ');
+  return /^\s*\{/.test(text) ? readJsonFeed(text, url) : readXmlFeed(text, url);
+}
+
+/** The feeds that a web page announces, and then its links that look like one. */
+export function feedLinksOn({ body, url, headers }: Download): string[] {
+  const announced: string[] = [];
+  const linked: string[] = [];
+  new Parser({
+    onopentag(name, { href = '', type = '' }) {
+      if (name === 'link' && FEED_TYPE.test(type)) announced.push(href);
+      if (name === 'a' && FEED_PATH.test(href)) linked.push(href);
+    },
+  }).end(decodeText(body, headers?.['content-type']).slice(0, PAGE_CHARACTERS));
+  return [...announced, ...linked].flatMap((href) => webLink(href, url) ?? []);
+}
