@@ -14,9 +14,10 @@ export function usePrepareDraft(): (request: DraftRequest) => void {
   return useCallback(
     ({ reason, source, contactId, about }) => {
       if (!connection.getState().online) return showToast({ message: t('drafts.needsConnection') });
+      const params = { reason, collection: source.collection, sourceId: source.id };
       router.push({
         pathname: '/draft/new',
-        params: { reason, ...source, ...(contactId && { contactId }), ...(about && { about }) },
+        params: { ...params, ...(contactId && { contactId }), ...(about && { about }) },
       });
     },
     [connection, t],

@@ -1,4 +1,5 @@
-const SUBJECT = "\\b(?:je |j'|nous |on )";
+/** "on" is an English word too, so it counts only where a French clause begins. */
+const SUBJECT = "(?:\\b(?:je |j'|nous )|(?:^|\\b(?:et|puis|donc|alors) |qu')on )";
 const PRONOUNS = "(?:(?:me|te|se|nous|vous|le|la|les|lui|leur|y|en) |[mtsl]')*";
 const NEAR_FUTURE = `\\b(?:je vais|nous allons|on va|je compte|nous comptons)(?: (?:donc|aussi|bien|\\w+ment))* ${PRONOUNS}`;
 

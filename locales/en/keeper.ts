@@ -1,1 +1,122 @@
-export const keeper = {};
+export const keeper = {
+  tabs: {
+    owe: 'I owe',
+    owed: 'Owed to me',
+    drafts: 'Drafts',
+  },
+  summary: {
+    overdue: '{{number}} overdue',
+    thisWeek: '{{number}} due this week',
+    clear: 'Nothing due this week',
+  },
+  add: 'Add a commitment',
+  ask: 'Ask Keeper',
+  groups: {
+    overdue: 'Overdue',
+    thisWeek: 'This week',
+    later: 'Later',
+    snoozed: 'Snoozed',
+    closed: 'Closed',
+    suggestions: 'More found in your mail',
+    undecided: 'Waiting for you',
+    decided: 'Sent and rejected',
+  },
+  status: {
+    open: 'Open',
+    chased: 'Chased',
+    updated: 'Update sent',
+    done: 'Done',
+    cancelled: 'Cancelled',
+  },
+  daysLate_one: '{{count}} day late',
+  daysLate_other: '{{count}} days late',
+  noDueDate: 'No due date',
+  snoozedUntil: 'Snoozed until {{date}}',
+  actions: {
+    done: 'Mark done',
+    chase: 'Chase',
+    chaseDetail: {
+      owe: 'Drafts a status update for you to approve',
+      owed: 'Drafts a reminder for you to approve',
+    },
+    snooze: 'Snooze',
+    snoozeDetail: 'Sets it aside for a while',
+    wake: 'End snooze',
+    cancel: 'Call off',
+    cancelDetail: 'Closes it and keeps the record',
+    reopen: 'Reopen',
+  },
+  snooze: {
+    tomorrow: 'Until tomorrow',
+    threeDays: 'For three days',
+    week: 'For a week',
+  },
+  toast: {
+    done: 'Marked done',
+    reopened: 'Commitment reopened',
+    cancelled: 'Commitment called off',
+    deleted: 'Commitment deleted',
+    tracked: 'Keeper is tracking it',
+    dismissed: 'Suggestion dismissed',
+    added: 'Added to “{{tab}}”',
+  },
+  empty: {
+    owe: {
+      title: 'You owe nothing',
+      message: 'Promises that you make show here, with those found in your sent mail.',
+    },
+    owed: {
+      title: 'Nothing is owed to you',
+      message: 'Add what others have promised, and Keeper drafts a chase when it runs late.',
+    },
+    drafts: {
+      title: 'No drafts',
+      message: 'Replies, chases and follow-ups wait here for your approval.',
+      action: 'Open Correspondent',
+    },
+  },
+  suggestion: {
+    found: {
+      owe: 'Found in your sent mail',
+      owed: 'Found in your inbox',
+    },
+    person: {
+      owe: 'To {{name}}',
+      owed: 'From {{name}}',
+    },
+    quote: '“{{quote}}”',
+    openMail: 'Open the mail',
+    track: 'Track',
+    dismiss: 'Dismiss',
+  },
+  commitment: {
+    title: 'Commitment',
+    owe: 'You promised',
+    owed: 'Promised to you',
+    source: {
+      mail: 'From a mail',
+      debrief: 'From a debrief',
+      chat: 'From a chat',
+    },
+  },
+  form: {
+    newTitle: 'New commitment',
+    editTitle: 'Edit commitment',
+    text: 'What was promised',
+    textPlaceholder: 'Send the board pack',
+    textMissing: 'Say what was promised.',
+    person: {
+      owe: 'To whom',
+      owed: 'From whom',
+    },
+    due: 'Due date',
+  },
+  date: {
+    placeholder: 'Friday, 15 Jan, in two weeks',
+    examples: 'Type a day such as “Friday” or “15 Jan”, or pick one.',
+    unreadable: 'That is not a date. Type a day such as “Friday” or “15 Jan”, or pick one.',
+    pick: 'Pick a date',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+  },
+};
