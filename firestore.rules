@@ -254,7 +254,7 @@ service cloud.firestore {
           && d.keys().hasAll(['kind', 'updatedAt'])
           && (!('kind' in written) || d.kind in ['memo', 'scribe'])
           && (!('title' in written) || d.title is string && d.title.size() <= 200)
-          && (!('body' in written) || d.body is string && d.body.size() <= 100000)
+          && (!('body' in written) || d.body is string && d.body.size() <= 50000)
           && (!('versions' in written) || d.versions is list && d.versions.size() <= 50)
           && (!('updatedAt' in written) || d.updatedAt is int);
       }
