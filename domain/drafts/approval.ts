@@ -26,13 +26,17 @@ export function isAddress(text: string): boolean {
 /** Reads recipients as they are typed or pasted: "Ana <ana@example.org>; bo@example.org". */
 export function readAddresses(typed: string): string[] {
   return typed
-    .replace(/(?:"[^"]*"|[^,;<>"@])*<([^<>]*)>/g, ',$1,')
+    .replace(/(?<=^|[\s,;])(?:"[^"]*"|[^,;<>"@])*<([^<>]*)>/g, ',$1,')
     .split(/[\s,;]+/)
     .filter(Boolean);
 }
 
 export function isUndecided({ status }: Pick<Draft, 'status'>): boolean {
   return undecidedStatuses.some((undecided) => undecided === status);
+}
+
+export function isClosed(draft: Pick<Draft, 'status'> | null): boolean {
+  return draft?.status === 'sent' || draft?.status === 'rejected';
 }
 
 export function mayHaveBeenSent({ status, error }: Pick<Draft, 'status' | 'error'>): boolean {

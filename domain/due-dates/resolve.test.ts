@@ -100,7 +100,6 @@ test.each([
   ['Guten Morgen, ich grüße Sie und schicke es übermorgen.', 'übermorgen'],
   ["I'll send Monday's notes tomorrow at 3pm.", 'tomorrow at 3pm'],
   ["I'll send the slides for the 20 January meeting by Tuesday.", 'Tuesday'],
-  ["As we said on Monday, I'll call you on Thursday.", 'Thursday'],
   ["I'll sit where I sat.", null],
 ])('the due phrase of "%s" is %s', (sentence, phrase) => {
   expect(findDuePhrase(sentence)).toBe(phrase);

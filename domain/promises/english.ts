@@ -4,17 +4,22 @@ const FUTURE =
   "(?:'ll| will| shall|(?:'m| am|'re| are)" + ADVERBS + ' (?:going to|gonna|planning to))';
 /** What people undertake to do for one another. Weaker cues count only before one of these. */
 const DEED =
-  '(?:send|e-?mail|mail|forward|share|post|call|phone|ring|text|ping|contact|ask|check|double[ -]check|verify|confirm|find out|investigate|look (?:at|into|up|over|through|for)|(?:take|have) a look|review|read|write|draft|prepare|put together|come up with|come back|get back|get (?:it|you|that|this|them|those|in touch)|give (?:you|him|her|them) an? (?:call|ring|update|answer|pointer)|build|bring|take (?:care|you)|handle|do (?:it|that|this|so)|fix|update|change|replace|finish|arrange|organi[sz]e|schedule|book|set up|sort|introduce|pay|sign|submit|deliver|provide|follow up|reach out|work on|(?:talk|speak|chat) (?:to|with)|try (?:it|that))';
+  '(?:send|e-?mail|mail|forward|share|post|call|phone|ring|text|ping|contact|ask|check|double[ -]check|verify|confirm|find out|investigate|look (?:at|into|up|over|through|for)|(?:take|have) a look|review|read|write|draft|prepare|put together|come up with|come back|get back|get (?:it|you|that|this|them|those|in touch)|give (?:you|him|her|them) an? (?:call|ring|update|answer|pointer)|bring|take (?:care|you)|handle|do (?:it|that|this|so)|fix|update|change|replace|finish|arrange|organi[sz]e|schedule|book|set up|sort|introduce|pay|sign|submit|deliver|provide|follow up|reach out|work on|(?:talk|speak|chat) (?:to|with)|try (?:it|that)|think about|figure out|go (?:through|over)|dig|make sure|remind|notify|add|test|rerun|redo|revise|edit|print|upload|order|invite)';
 
 const WILL = new RegExp(`\\b(i|we)${ADVERBS}${FUTURE}${ADVERBS}(?: |$)`, 'g');
+/** "I can" offers, except before verbs of perceiving and opining, and in "all I can do". */
+const CAN = new RegExp(
+  `(?<!\\b(?:as|all|best|least|\\w*thing|any ?way|whatever|glad) )\\b(i)${ADVERBS} (?:can|could)${ADVERBS} (?!(?:\\w+ly )?(?:i|have|use|do with|only|also|just|see|hear|imagine|picture|tell|say|think|believe|remember|recall|assure|confirm that|relate|live|accept|recommend)\\b)`,
+  'g',
+);
 const WILL_WITHOUT_SUBJECT = new RegExp(
   `^(?:and |so )?will${ADVERBS} (?:${DEED}|do|let you|keep you|revert)\\b`,
 );
 const PLEDGE = new RegExp(
-  `\\b(?:i|we)${ADVERBS} (?:promise|commit|undertake|plan|intend|aim)(?: you)? to (?!not|never)`,
+  `\\b(?:i|we)${ADVERBS} (?:promise|commit|undertake|plan|intend|aim|volunteer)(?: you)? to (?!not|never)|\\b(?:my|our) (?:plan|next step) is to|\\bi'm on it|leave (?:it|that|this) (?:with|to) me|consider it done`,
 );
 const OFFER = new RegExp(
-  `(?:\\bi${ADVERBS}(?: can| could|(?:'ve| have)? got to| have to| need to| must|(?:'m| am|'d be| would be) (?:happy|glad) to)|\\blet me)${ADVERBS}(?: try (?:to|and))? ${DEED}\\b`,
+  `(?:\\bi${ADVERBS}(?: should|(?:'ve| have)? got to| have to| need to| must|(?:'m| am|'d be| would be) (?:happy|glad|willing) to)|\\blet me)${ADVERBS}(?: try (?:to|and))? ${DEED}\\b`,
   'g',
 );
 const ARRANGED =
@@ -32,7 +37,7 @@ function isFirm(clause: string, { index }: RegExpExecArray): boolean {
 }
 
 export function promisesInEnglish(clause: string, saysWhen: () => boolean): boolean {
-  const saysWill = [...clause.matchAll(WILL)].some((match) => {
+  const saysWill = [...clause.matchAll(WILL), ...clause.matchAll(CAN)].some((match) => {
     const rest = clause.slice(match.index + match[0].length);
     const isForecast = NO_DEED.test(rest) || (match[1] === 'we' && SHARED_FORECAST.test(rest));
     return !isForecast && isFirm(clause, match);
