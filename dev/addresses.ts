@@ -18,6 +18,7 @@ const usualPorts = {
   imap: 8095,
   mailboxSmtp: 8096,
   calendar: 8097,
+  mailboxSignIn: 8098,
 };
 
 export type Ports = typeof usualPorts;

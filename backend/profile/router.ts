@@ -7,6 +7,9 @@ import { router, tokenProcedure } from '../trpc/procedures';
 import { openProfile } from './open';
 
 export const profileRouter = router({
+  /** A phone's JavaScript engine cannot list them. */
+  timeZones: tokenProcedure.query(() => Intl.supportedValuesOf('timeZone')),
+
   open: tokenProcedure
     .input(
       userSchema

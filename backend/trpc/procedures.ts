@@ -1,9 +1,11 @@
 import { initTRPC, TRPCError } from '@trpc/server';
+import type { DecodedIdToken } from 'firebase-admin/auth';
 
 import { AppError, problemOf, type Problem } from '@/domain/app-error';
 
 import { openUser } from '../records/user-scope';
 import type { Server } from '../server';
+import { predatesClaim } from '../sign-in/claim';
 
 export interface RequestContext {
   server: Server;
@@ -37,11 +39,18 @@ export const publicProcedure = trpc.procedure.use(async ({ next }) => {
   return result;
 });
 
+export async function verifiedToken({
+  server,
+  idToken,
+}: RequestContext): Promise<DecodedIdToken | null> {
+  const token = await server.auth.verifyIdToken(idToken ?? '').catch(() => null);
+  return token && !(await predatesClaim(server, token)) ? token : null;
+}
+
 /** For the few calls that come before the profile exists or after it is gone. */
 export const tokenProcedure = publicProcedure.use(async ({ ctx, next }) => {
-  const token = await ctx.server.auth.verifyIdToken(ctx.idToken ?? '').catch(() => {
-    throw new AppError('errors.signedOut');
-  });
+  const token = await verifiedToken(ctx);
+  if (!token) throw new AppError('errors.signedOut');
   return next({ ctx: { token } });
 });
 

@@ -11,8 +11,11 @@ const PREAMBLE = `// Made by \`npm run rules\` from the definitions in types/. E
 rules_version = '2';
 service cloud.firestore {
   match /databases/{database}/documents {
+    // An unverified token stops counting once the owner of its address has claimed the account.
     function isOwner(uid) {
-      return request.auth != null && request.auth.uid == uid;
+      return request.auth != null && request.auth.uid == uid
+        && (request.auth.token.get('email_verified', false) == true
+          || !exists(/databases/$(database)/documents/users/$(uid)/claims/address));
     }
 
     // A token outlives its user by up to an hour, so writes also check for a deletion.

@@ -74,6 +74,7 @@ export const table = {
       endAt: 2,
       allDayDate: '2027-01-08',
       location: 'Bern',
+      debriefSkipped: true,
       attendeeContactIds: ['c'],
     },
   },
@@ -81,7 +82,7 @@ export const table = {
     create: true,
     remove: true,
     record: { text: 'We met', writtenAt: now },
-    edits: { meetingId: 'm', text: 'We spoke', writtenAt: 1 },
+    edits: { meetingId: 'm', contactIds: ['c'], text: 'We spoke', writtenAt: 1 },
   },
   notes: {
     create: true,
@@ -114,7 +115,10 @@ export const table = {
     edits: { title: 'Energy', keywords: ['gas'], paused: true },
   },
   suggestions: { record: { status: 'open', text: 'Send it' }, edits: { status: 'dismissed' } },
-  messages: { record: { state: 'waiting', subject: 'Hi' }, edits: { state: 'handled' } },
+  messages: {
+    record: { state: 'waiting', subject: 'Hi' },
+    edits: { state: 'handled', stateReason: 'byUser' },
+  },
   alerts: { record: { kind: 'drift', read: false }, edits: { read: true } },
   briefs: { record: { type: 'morning', status: 'pending' }, edits: {} },
   signals: { record: { title: 'News', priority: 'low' }, edits: {} },

@@ -1,0 +1,2 @@
+/** Typed to confirm a deletion, in every language. */
+export const DELETE_WORD = 'DELETE';
