@@ -35,9 +35,11 @@ export function attachProfile(runtime: Runtime): void {
     followTimeZone(records);
 
     const unsubscribe = records.store.subscribe(({ tables }, before) => {
-      if (tables.users !== before.tables.users) onProfile();
+      if (tables.users === before.tables.users) return;
+      onProfile();
+      if (before.tables.users.all.length === 0) followTimeZone(records);
     });
-    // Only when the app comes forward, or two devices in two zones would correct each other for ever.
+    // Not on every change, or two devices in two zones would correct each other for ever.
     const foreground = AppState.addEventListener('change', () => followTimeZone(records));
     return () => {
       retry.reset();

@@ -7,6 +7,7 @@ import { createTexts } from '@/locales';
 
 import { createApiClient, type ApiClient, type AppRouter } from './api';
 import { watchConnection, type Connection } from './connection';
+import { createLock, type Lock } from './lock';
 import { deviceLocale } from './profile';
 import type { Services } from './services';
 import { Session } from './session';
@@ -16,6 +17,7 @@ export interface Runtime {
   services: Services;
   connection: Connection;
   session: Session;
+  lock: Lock;
   texts: i18n;
   api: ApiClient;
   queries: QueryClient;
@@ -41,6 +43,7 @@ export function createRuntime(services: Services): Runtime {
     services,
     connection,
     session,
+    lock: createLock(session),
     texts: createTexts(deviceLocale()),
     api,
     queries,

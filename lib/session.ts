@@ -74,6 +74,28 @@ export class Session {
     });
   }
 
+  async register(name: string, email: string, password: string): Promise<void> {
+    const cloud = await this.cloud();
+    this.nameForProfile = name;
+    await cloud.register(email, password);
+  }
+
+  /** The open account, once the device has been asked. */
+  async account(): Promise<OpenAccount | null> {
+    await this.lastChange;
+    return this.store.getState().account;
+  }
+
+  /** For a wake-up in the background, when the listeners may have been frozen: syncs both ways. */
+  async catchUp(): Promise<void> {
+    const cloud = await this.cloud();
+    if (!(await cloud.idToken())) return;
+    const records = (await this.account())?.records;
+    if (!records) return;
+    await new Promise<void>((resolve) => records.connect(cloud.remoteFor(records.uid), resolve));
+    await records.flush();
+  }
+
   /** Ends the session and wipes the device, unsent edits included. */
   async signOut(): Promise<void> {
     await (await this.cloud()).signOut();

@@ -1,17 +1,17 @@
 import { initializeApp } from 'firebase/app';
-import { browserLocalPersistence, connectAuthEmulator, initializeAuth } from 'firebase/auth';
-import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
+import { browserLocalPersistence, initializeAuth } from 'firebase/auth';
+import { getFirestore } from 'firebase/firestore';
 
-import { firebaseCloud } from '@/lib/firebase/cloud';
 import type { Cloud } from '@/lib/services/cloud';
 
-import { DEV_PROJECT, type Ports } from '../addresses';
+import type { Ports } from '../addresses';
+import { connectEmulators, emulatorOptions } from '../connect-emulators';
 
 export function emulatedCloud(ports: Ports): Cloud {
-  const app = initializeApp({ projectId: DEV_PROJECT, apiKey: 'emulator' });
-  const auth = initializeAuth(app, { persistence: browserLocalPersistence });
-  const db = getFirestore(app);
-  connectAuthEmulator(auth, `http://127.0.0.1:${ports.auth}`, { disableWarnings: true });
-  connectFirestoreEmulator(db, '127.0.0.1', ports.firestore);
-  return firebaseCloud(auth, db);
+  const app = initializeApp(emulatorOptions);
+  return connectEmulators(
+    ports,
+    initializeAuth(app, { persistence: browserLocalPersistence }),
+    getFirestore(app),
+  );
 }

@@ -1,11 +1,1 @@
-const path = require('node:path');
-
-const { getDefaultConfig } = require('expo/metro-config');
-
-const config = getDefaultConfig(__dirname);
-config.watchFolders = [path.resolve(__dirname, '../..')];
-config.resolver.blockList = [config.resolver.blockList, /[\\/]\.dayward[\\/]/].flat();
-config.transformer.getTransformOptions =
-  require('../../metro.config').transformer.getTransformOptions;
-
-module.exports = config;
+module.exports = require('../metro.config')(__dirname);

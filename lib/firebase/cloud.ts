@@ -31,8 +31,8 @@ function explain(error: AuthError): never {
   throw new AppError(authProblems[error.code] ?? 'errors.unexpected');
 }
 
-async function attempt(request: Promise<unknown> | undefined): Promise<void> {
-  await request?.catch(explain);
+async function attempt(request: Promise<unknown>): Promise<void> {
+  await request.catch(explain);
 }
 
 export function firebaseCloud(auth: Auth, db: Firestore): Cloud {
@@ -46,8 +46,6 @@ export function firebaseCloud(auth: Auth, db: Firestore): Cloud {
       await auth.authStateReady();
       return auth.currentUser?.getIdToken().catch(explain);
     },
-    refreshIdentity: () =>
-      attempt(auth.currentUser?.reload().then(() => auth.currentUser?.getIdToken(true))),
     register: (email, password) => attempt(createUserWithEmailAndPassword(auth, email, password)),
     signInWithPassword: (email, password) =>
       attempt(signInWithEmailAndPassword(auth, email, password)),

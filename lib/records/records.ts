@@ -68,10 +68,16 @@ export class Records {
   }
 
   /** Syncs through `remote`, or stops syncing when it is null. */
-  connect(remote: Remote | null): void {
+  connect(remote: Remote | null, onCurrent?: () => void): void {
     this.unfollow.forEach((stop) => stop());
     this.remote = remote;
-    this.unfollow = remote ? collectionNames.map((name) => this.replicas[name].follow(remote)) : [];
+    const behind = new Set(collectionNames);
+    const caughtUp = (name: CollectionName): void => {
+      if (behind.delete(name) && behind.size === 0) onCurrent?.();
+    };
+    this.unfollow = remote
+      ? collectionNames.map((name) => this.replicas[name].follow(remote, () => caughtUp(name)))
+      : [];
     this.sender.connect(remote);
     this.store.setState({ connected: remote !== null });
   }

@@ -46,7 +46,7 @@ export class Replica {
   }
 
   /** Keeps up with the server until the returned function is called. */
-  follow(remote: Remote): () => void {
+  follow(remote: Remote, onCurrent: () => void): () => void {
     const retry = new RetryTimer();
     let stopped = false;
     let stopListening: (() => void) | undefined;
@@ -55,7 +55,7 @@ export class Replica {
     const onChanges = (changes: Change[], cursor: Cursor): void => {
       retry.reset();
       this.markSynced(changes.length > 0 ? rewound(cursor) : cursor);
-      void this.apply(changes);
+      void this.apply(changes).then(onCurrent);
       clearTimeout(settling);
       settling = setTimeout(() => {
         this.markSynced(cursor);

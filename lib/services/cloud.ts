@@ -9,8 +9,6 @@ export interface Identity {
 export interface Cloud {
   onIdentity: (listener: (identity: Identity | null) => void) => void;
   idToken: () => Promise<string | undefined>;
-  /** Learns whether the address has been verified since. */
-  refreshIdentity: () => Promise<void>;
   register: (email: string, password: string) => Promise<void>;
   signInWithPassword: (email: string, password: string) => Promise<void>;
   signInWithToken: (customToken: string) => Promise<void>;

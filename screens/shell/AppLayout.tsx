@@ -2,13 +2,13 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { Screen } from '@/components/Screen';
-import { Spinner } from '@/components/Spinner';
 import { ProfileContext } from '@/hooks/use-profile';
 import { AccountContext, useSession } from '@/hooks/use-runtime';
 import type { OpenAccount } from '@/lib/session';
 
 import { PlayerProvider } from '../brief/PlayerProvider';
+import { Tour } from '../tour/Tour';
+import { OpeningScreen } from './OpeningScreen';
 import { RefusedEditSheet } from './RefusedEditSheet';
 
 const pageOptions = { headerShown: false } as const;
@@ -25,24 +25,23 @@ export function AppLayout(): ReactElement | null {
 
 function SignedIn({ account }: { account: OpenAccount }): ReactElement {
   const profile = useStore(account.records.store, () => account.records.profile);
-  if (!profile)
-    return (
-      <Screen>
-        <Spinner />
-      </Screen>
-    );
+  if (!profile) return <OpeningScreen />;
   return (
     <AccountContext value={account}>
       <ProfileContext value={profile}>
-        <PlayerProvider>
-          <Stack
-            screenOptions={({ route }) =>
-              route.name.startsWith('(modal)') ? modalOptions : pageOptions
-            }
-          >
-            <Stack.Screen name="(tabs)" />
-          </Stack>
-        </PlayerProvider>
+        {profile.tourDone ? (
+          <PlayerProvider>
+            <Stack
+              screenOptions={({ route }) =>
+                route.name.startsWith('(modal)') ? modalOptions : pageOptions
+              }
+            >
+              <Stack.Screen name="(tabs)" />
+            </Stack>
+          </PlayerProvider>
+        ) : (
+          <Tour onDone={() => account.records.update('users', profile.id, { tourDone: true })} />
+        )}
         <RefusedEditSheet />
       </ProfileContext>
     </AccountContext>

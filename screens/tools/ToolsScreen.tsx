@@ -1,16 +1,110 @@
-import type { ReactElement } from 'react';
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { TouchableCard } from '@/components/Card';
 import { TabHeader } from '@/components/Headers';
+import type { IconName } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { IconTile } from '@/components/IconTile';
+import { LinkRow, RowGroup } from '@/components/ListRows';
 import { Screen } from '@/components/Screen';
-import { useProfile } from '@/hooks/use-profile';
+import { Text } from '@/components/Text';
+import { useFormat } from '@/hooks/use-profile';
 import { useText } from '@/hooks/use-text';
+import { chatHref } from '@/lib/links';
+
+import { useToolCounts } from './use-tool-counts';
 
 export function ToolsScreen(): ReactElement {
   const t = useText();
-  const { name } = useProfile();
+  const format = useFormat();
+  const { counts, nextMeeting, accountsInTrouble } = useToolCounts();
+  const counted = (name: keyof typeof counts): { title: string; detail: string } => ({
+    title: t(`tools.${name}.title`),
+    detail: t(`tools.${name}.detail`, { count: counts[name] }),
+  });
+  const overline = nextMeeting
+    ? t('tools.next', { title: nextMeeting.title, time: format.time(nextMeeting.startAt) })
+    : t('tools.noMoreMeetings');
+
   return (
-    <Screen inTabs header={<TabHeader overline={name} title={t('common.tabs.tools')} />}>
-      {null}
+    <Screen
+      inTabs
+      header={
+        <TabHeader overline={overline} title={t('common.tabs.tools')}>
+          <IconButton
+            icon="settings"
+            label={t('settings.title')}
+            onPress={() => router.push('/settings')}
+          />
+        </TabHeader>
+      }
+    >
+      <View style={styles.grid}>
+        <Tool icon="mail" href="/correspondent" {...counted('correspondent')} />
+        <Tool icon="credit-card" href="/meetings" {...counted('cueCards')} />
+        <Tool icon="mic" href="/debriefs" {...counted('debrief')} />
+        <Tool
+          icon="search"
+          href="/search"
+          title={t('tools.search.title')}
+          detail={t('tools.search.detail')}
+        />
+        <Tool icon="edit-3" href="/memos" {...counted('memos')} />
+        <Tool icon="file-text" href="/scribe" {...counted('scribe')} />
+        <Tool icon="user-check" href="/identity" {...counted('identity')} />
+        <Tool
+          icon="help-circle"
+          href={chatHref('concierge')}
+          title={t('tools.concierge.title')}
+          detail={t('tools.concierge.detail')}
+        />
+      </View>
+      <RowGroup>
+        <LinkRow
+          icon={accountsInTrouble > 0 ? 'alert-circle' : 'link'}
+          title={t('settings.accounts')}
+          detail={
+            accountsInTrouble > 0
+              ? t('tools.accountsInTrouble', { count: accountsInTrouble })
+              : t('settings.accountsDetail')
+          }
+          onPress={() => router.push('/accounts')}
+        />
+      </RowGroup>
     </Screen>
   );
 }
+
+interface ToolProps {
+  icon: IconName;
+  href: string;
+  title: string;
+  detail: string;
+}
+
+const Tool = memo(function Tool({ icon, href, title, detail }: ToolProps): ReactElement {
+  return (
+    <TouchableCard
+      label={`${title}, ${detail}`}
+      onPress={() => router.push(href)}
+      style={styles.tool}
+    >
+      <IconTile icon={icon} />
+      <View>
+        <Text weight="bold" maxFontSizeMultiplier={1.3}>
+          {title}
+        </Text>
+        <Text size="caption" tone="muted">
+          {detail}
+        </Text>
+      </View>
+    </TouchableCard>
+  );
+});
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+  tool: { flexBasis: '40%', flexGrow: 1, gap: 12 },
+});

@@ -1,3 +1,12 @@
 import type { BackgroundTask } from '@/lib/services/background-task';
 
-export const backgroundTask: BackgroundTask = {};
+/** Run it from the console with `dispatchEvent(new Event('backgroundtask'))`. */
+export const backgroundTask: BackgroundTask = {
+  register(work) {
+    addEventListener(
+      'backgroundtask',
+      () => void work().then(() => dispatchEvent(new Event('backgroundtaskdone'))),
+    );
+    return Promise.resolve();
+  },
+};

@@ -1,0 +1,1 @@
+export { ReplayedTour as default } from '@/screens/tour/Tour';

@@ -1,3 +1,0 @@
-import type { Widgets } from '@/lib/services/widgets';
-
-export const widgets: Widgets = {};

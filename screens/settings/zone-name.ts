@@ -1,0 +1,3 @@
+export function zoneName(zone: string): string {
+  return zone.replaceAll('_', ' ');
+}
