@@ -1,0 +1,5 @@
+import 'tsx/cjs';
+
+import config from '../../app.config';
+
+export default { ...config, name: 'Dayward Dev' };
