@@ -32,6 +32,15 @@ export default defineConfig({
         extends: true,
         test: { name: 'samples', include: ['test/samples/**/*.test.ts'], testTimeout: 60_000 },
       },
+      {
+        extends: true,
+        test: {
+          name: 'release',
+          include: ['test/release/*.test.ts'],
+          testTimeout: 900_000,
+          hookTimeout: 1_200_000,
+        },
+      },
     ],
   },
 });
