@@ -31,3 +31,9 @@ export const feeds = defineCollection({
   schema: feedSchema,
   owner: { fields: ['title', 'keywords', 'paused'] },
 });
+
+/** A feed as an OPML file lists it. */
+export interface ListedFeed {
+  title: string;
+  url: string;
+}

@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { limits } from '@/constants/limits';
 import { AppError } from '@/domain/app-error';
 import { foldText } from '@/domain/fold-text';
+import { shorten } from '@/domain/shorten';
 import { feedAddress } from '@/domain/signals/feed-address';
 import { splitKeywords } from '@/domain/signals/keywords';
 import type { Feed } from '@/types/feed';
@@ -11,7 +12,7 @@ import { inTurn } from '../in-turn';
 import { jobDocument, plannedJob } from '../jobs/store';
 import type { UserScope } from '../records/user-scope';
 import { findFeed, type FetchedFeed } from './download';
-import { nameOf, shorten } from './items';
+import { nameOf } from './items';
 import { currentEventsUrls, SYNC_EVERY } from './sources';
 import { listFeeds, syncFeed } from './sync';
 

@@ -1,4 +1,5 @@
 import { groupBy } from '@/domain/lists';
+import { shorten } from '@/domain/shorten';
 import { keywordMatcher } from '@/domain/signals/keywords';
 import type { SignalItem } from '@/types/signal';
 
@@ -16,12 +17,6 @@ export interface Item extends Omit<FeedEntry, 'guid'> {
 const ITEMS_PER_SOURCE = 2_000;
 const TITLE_CHARACTERS = 300;
 const SUMMARY_CHARACTERS = 400;
-
-/** Cuts text that is too long, after a whole word where it can. */
-export function shorten(text: string, most: number): string {
-  if (text.length <= most) return text;
-  return `${text.slice(0, most - 1).replace(/ \S{0,30}$|[\ud800-\udbff]$/, '')}…`;
-}
 
 export function nameOf({ document, response }: FetchedFeed): string {
   return shorten(document.title, 100) || new URL(response.url).hostname;

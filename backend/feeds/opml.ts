@@ -1,14 +1,10 @@
 import { escapeUTF8 } from 'entities';
 
 import { AppError } from '@/domain/app-error';
+import type { ListedFeed } from '@/types/feed';
 
 import { plainText } from './reader/plain-text';
 import { decodeText, findAll, parseXml } from './reader/xml';
-
-export interface ListedFeed {
-  title: string;
-  url: string;
-}
 
 /** Every feed of an OPML file, at any depth and in file order. */
 export function readOpml(bytes: Buffer): ListedFeed[] {

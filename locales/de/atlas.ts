@@ -1,3 +1,45 @@
 import type { atlas as english } from '../en/atlas';
 
-export const atlas: typeof english = {};
+export const atlas: typeof english = {
+  greeting: {
+    morning: 'Guten Morgen',
+    afternoon: 'Guten Tag',
+    evening: 'Guten Abend',
+  },
+  search: 'Suche',
+  correspondent: 'Correspondent',
+  empty: 'Fügen Sie einen Feed hinzu, um loszulegen.',
+  offline: 'Gespeicherte Meldungen.',
+  allFeeds: 'Alle',
+  sources_one: '{{count}} Quelle',
+  sources_other: '{{count}} Quellen',
+  highPriority: 'Hohe Priorität',
+  highPriorityItem: '{{name}}, hohe Priorität',
+  map: {
+    label: 'Weltkarte',
+    cluster_one: '{{count}} Meldung in dieser Gegend',
+    cluster_other: '{{count}} Meldungen in dieser Gegend',
+    zoomIn: 'Vergrößern',
+    zoomOut: 'Verkleinern',
+  },
+  list: {
+    headlines: 'Schlagzeilen',
+    pinned: 'Auf der Karte',
+    cluster: 'In dieser Gegend',
+    countries: 'Genannte Länder',
+    filter: 'Liste filtern',
+    clear: 'Filter aufheben',
+    raise: '{{heading}}, Liste aufklappen',
+    lower: '{{heading}}, Karte zeigen',
+    nothing: 'Noch keine Treffer. Neue Meldungen erscheinen hier von selbst.',
+    review: 'Feeds ansehen',
+  },
+  signal: {
+    title: 'Signal',
+    open: 'Link öffnen',
+    ask: 'Cartographer fragen',
+    share: 'Teilen',
+    noSummary: 'Der Feed liefert keine Zusammenfassung.',
+    otherSources: 'Weitere Quellen',
+  },
+};

@@ -1,3 +1,45 @@
 import type { atlas as english } from '../en/atlas';
 
-export const atlas: typeof english = {};
+export const atlas: typeof english = {
+  greeting: {
+    morning: 'Bonjour',
+    afternoon: 'Bonjour',
+    evening: 'Bonsoir',
+  },
+  search: 'Recherche',
+  correspondent: 'Correspondent',
+  empty: 'Ajoutez un flux pour commencer la veille.',
+  offline: 'Actualités enregistrées.',
+  allFeeds: 'Tous',
+  sources_one: '{{count}} source',
+  sources_other: '{{count}} sources',
+  highPriority: 'Priorité haute',
+  highPriorityItem: '{{name}}, priorité haute',
+  map: {
+    label: 'Carte du monde',
+    cluster_one: '{{count}} sujet dans cette zone',
+    cluster_other: '{{count}} sujets dans cette zone',
+    zoomIn: 'Zoom avant',
+    zoomOut: 'Zoom arrière',
+  },
+  list: {
+    headlines: 'À la une',
+    pinned: 'Sur la carte',
+    cluster: 'Dans cette zone',
+    countries: 'Pays cités',
+    filter: 'Filtrer la liste',
+    clear: 'Retirer le filtre',
+    raise: '{{heading}}, agrandir la liste',
+    lower: '{{heading}}, afficher la carte',
+    nothing: 'Rien ne correspond pour l’instant. Les nouveaux articles apparaîtront ici.',
+    review: 'Revoir vos flux',
+  },
+  signal: {
+    title: 'Signal',
+    open: 'Ouvrir le lien',
+    ask: 'Demander à Cartographer',
+    share: 'Partager',
+    noSummary: 'Le flux ne fournit pas de résumé.',
+    otherSources: 'Également rapporté par',
+  },
+};

@@ -2,11 +2,16 @@ import { doubtful, neighbours } from './lexicon';
 import { mentionsIn, type Mention } from './mentions';
 
 const WEIGHTS = { name: 4, region: 4, city: 2, adjective: 1.5 };
-const TITLE_BONUS = 1.25;
+/** For standing in the title, and for following a word such as "in". */
+const BONUS = 1.25;
 const MOST_COUNTRIES = 5;
 
 const PLACE_BEFORE =
-  /(^|\s)(in|across|(north|south|east|west)(ern)?|central|(king|president|government|republic) of|en|au|du|le|l['’]île|auf|aus|nach) $/i;
+  /(^|\s)(in|across|(north|south|east|west)(ern)?|central|en|au|du|le|auf|aus|nach) $/i;
+const STATE_BEFORE = /\b(king|president|minister|pm|parliament|republic) of $/i;
+/** The place is part of the name of a paper or an illness. */
+const NAME_AFTER =
+  /^ (Journal|Daily|Times|Today|Tribune|Herald|Morning Post|[Ff]lu (virus|pandemic))\b/;
 const STATE_AFTER = /^(['’]s)? (king|queen|army|government|parliament|border|capital|president)\b/i;
 const LANGUAGE_BEFORE = /(^|\s)(speaks?|speaking|learn(s|ing)?|into|en|parler?|auf) $/i;
 const LANGUAGE_AFTER = /^[ -](language|speak|translation|lesson|subtitle|style)/i;
@@ -20,7 +25,8 @@ export function countriesNamedIn({ title, summary }: { title: string; summary: s
   const scores = new Map<string, number>();
   for (const mention of candidates) {
     if (!fitsContext(mention, candidates, `${title} ${summary}`)) continue;
-    const weight = WEIGHTS[mention.kind] * (inTitle.includes(mention) ? TITLE_BONUS : 1);
+    const bonuses = Number(inTitle.includes(mention)) + Number(PLACE_BEFORE.test(mention.before));
+    const weight = WEIGHTS[mention.kind] * BONUS ** bonuses;
     scores.set(mention.code, (scores.get(mention.code) ?? 0) + weight);
   }
   return [...scores]
@@ -37,6 +43,7 @@ function isWrittenAsPlace({ phrase, written, kind, anyCase, before, after }: Men
   }
   if (kind === 'adjective' && (LANGUAGE_BEFORE.test(before) || LANGUAGE_AFTER.test(after)))
     return false;
+  if (NAME_AFTER.test(after)) return false;
   if (phrase === 'polish' && /^ (your|up|the|off)\b/i.test(after)) return false;
   return Boolean(anyCase) || /\p{Lu}/u.test(written);
 }
@@ -47,10 +54,11 @@ function fitsContext(mention: Mention, all: Mention[], text: string): boolean {
   if (others.some((other) => other.code === code)) return true;
   if (phrase === 'turkey') return !POULTRY.test(text);
 
-  // "London, Ontario" and "Lebanon, Ohio" are namesakes, and so is most any city in such news.
-  const regions = others.filter((other) => other.kind === 'region');
-  if (regions.some(({ written }) => kind === 'city' || isTownOf(written, after))) return false;
-  if (!doubtful.has(phrase)) return true;
+  // Most cities have namesakes abroad, so one alone names no country. Nor does "Lebanon, Ohio".
+  if (kind === 'city') return false;
+  if (others.some((other) => other.kind === 'region' && isTownOf(other.written, after)))
+    return false;
+  if (!doubtful.has(phrase) || STATE_BEFORE.test(before)) return true;
 
   if (/^ \p{Lu}\p{Ll}/u.test(after) && !STATE_AFTER.test(after)) return false;
   const namesNeighbour = others.some((other) => neighbours.get(code)?.includes(other.code));

@@ -11,7 +11,8 @@ MM Burma; MD Moldau; MK Macedonia; PS Palestine, Palästina; SZ Swaziland; TL Ea
 TT Trinidad; US US, U S, USA, America; VA Vatican, Vatikan, Holy See`;
 
 export const OTHER_ADJECTIVES = `
-AR Argentinian; BA Bosnian; DE Deutsche, Deutschen; DK Dane; ES Spaniard; FR Franzosen;
+AR Argentinian; BA Bosnian; DE Deutsche, Deutschen; DK Dane; DO Dominican;
+ES Spaniard; FR Franzosen;
 GB Briton, Scottish, Welsh, Briten; KR Korean; PH Philippine; RU Russen; SA Saudi; SE Swede;
 TR Turk; CH Schweizer; CN Chinesen; UA Ukrainer; US Amerikaner`;
 

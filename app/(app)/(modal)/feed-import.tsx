@@ -1,0 +1,1 @@
+export { FeedImportScreen as default } from '@/screens/cartographer/FeedImportScreen';

@@ -1,0 +1,1 @@
+export { NewFeedScreen as default } from '@/screens/cartographer/NewFeedScreen';

@@ -1,0 +1,1 @@
+export { SignalScreen as default } from '@/screens/atlas/SignalScreen';

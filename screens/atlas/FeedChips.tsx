@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/Chip';
+import { space } from '@/constants/theme';
+import { useText } from '@/hooks/use-text';
+import type { Feed } from '@/types/feed';
+
+interface FeedChipsProps {
+  feeds: readonly Feed[];
+  /** Null for all feeds. */
+  chosenId: string | null;
+  onChoose: (id: string | null) => void;
+}
+
+export function FeedChips({ feeds, chosenId, onChoose }: FeedChipsProps): ReactElement {
+  const t = useText();
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label={t('feeds.tab')}
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.chips}
+    >
+      {[{ id: null, title: t('atlas.allFeeds') }, ...feeds].map(({ id, title }) => (
+        <View key={id} style={styles.chip}>
+          <Chip label={title} selected={id === chosenId} onPress={() => onChoose(id)} />
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: space.sm, paddingHorizontal: space.md },
+  chip: { maxWidth: 200 },
+});

@@ -1,0 +1,83 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+
+import { colors, space } from '@/constants/theme';
+import { atlasContentOf, type Focus } from '@/domain/signals/atlas';
+import { useIsReady, useRecords } from '@/hooks/use-records';
+import { useTabBarSpace } from '@/hooks/use-tab-bar-space';
+
+import { useFeeds } from '../cartographer/use-feeds';
+import { FeedChips } from './FeedChips';
+import { FirstFeed } from './FirstFeed';
+import type { Size } from './map/camera';
+import { WorldMap } from './map/WorldMap';
+import { StoryList } from './StoryList';
+
+/** The share of the screen that the list shows above the tab bar, at rest. */
+const LIST_SHARE = 0.2;
+
+/** The feed chips, and the map and list that they filter. */
+export function NewsMap(): ReactElement {
+  const feeds = useFeeds();
+  const signals = useRecords('signals');
+  const hasNoFeed = useIsReady('feeds') && feeds.length === 0;
+  const [wantedId, setWantedId] = useState<string | null>(null);
+  const [focus, setFocus] = useState<Focus | null>(null);
+  const [frame, setFrame] = useState<Size | null>(null);
+  const tabBarSpace = useTabBarSpace();
+  const restingHeight = tabBarSpace + Math.round(useWindowDimensions().height * LIST_SHARE);
+
+  const chosenId = feeds.find(({ id }) => id === wantedId)?.id ?? null;
+  const subject = chosenId ?? feeds.map(({ id }) => id).join('/');
+  const content = useMemo(() => {
+    const feedIds = new Set(subject.split('/'));
+    return atlasContentOf(signals.filter(({ feedId }) => feedIds.has(feedId)));
+  }, [signals, subject]);
+  // The map follows a step behind, so that it holds up neither the first draw nor a tap.
+  const map = useDeferredValue(
+    useMemo(() => frame && { frame, content, subject }, [frame, content, subject]),
+  );
+
+  function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const { width, height } = layout;
+    // A screen under another measures nothing.
+    if (height > 0 && (width !== frame?.width || height !== frame.height))
+      setFrame({ width, height });
+  }
+
+  function choose(id: string | null): void {
+    setWantedId(id);
+    setFocus(null);
+  }
+
+  return (
+    <>
+      {feeds.length > 0 && <FeedChips feeds={feeds} chosenId={chosenId} onChoose={choose} />}
+      <View style={styles.stage} onLayout={measure}>
+        {map && <WorldMap {...map} covered={restingHeight} onFocus={setFocus} />}
+        <LinearGradient colors={[colors.ground, 'transparent']} style={[styles.fade, styles.top]} />
+        {hasNoFeed ? (
+          <FirstFeed />
+        ) : (
+          <StoryList
+            content={content}
+            focus={focus}
+            onFocus={setFocus}
+            restingHeight={restingHeight}
+          />
+        )}
+        <LinearGradient
+          colors={['transparent', colors.ground, colors.ground]}
+          style={[styles.fade, { bottom: 0, height: tabBarSpace + space.md }]}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1 },
+  fade: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
+  top: { top: 0, height: space.md },
+});

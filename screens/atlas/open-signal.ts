@@ -1,0 +1,7 @@
+import { router } from 'expo-router';
+
+import { sourceHref } from '@/lib/links';
+
+export function openSignal(id: string): void {
+  router.push(sourceHref({ collection: 'signals', id }));
+}
