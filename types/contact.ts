@@ -10,7 +10,12 @@ export const contactSchema = z.object({
   company: z.string().max(200).default(''),
   cadenceDays: z.int().min(1).max(3_650).default(30),
   lastInteractionAt: instant.nullable().default(null),
+  /** As of the server's last check, and 0 while muted. Screens work it out with `driftOf`. */
   driftScore: z.number().min(0).max(1).default(0),
+  /** When `driftScore` next changes by itself. */
+  driftCheckAt: instant.nullable().default(null),
+  /** The server has seen the drift cross the alert threshold, and not yet fall back. */
+  driftAlerted: z.boolean().default(false),
   notes: z.string().max(10_000).default(''),
   muted: z.boolean().default(false),
   /** How drafts address this person; null lets the correspondence decide. */

@@ -1,5 +1,7 @@
+import { isSwitchedOn } from '@/domain/alerts/switches';
 import type { NewRecord } from '@/types/records';
 
+import type { RecordTransaction } from '../records/transaction';
 import type { UserScope } from '../records/user-scope';
 
 /** An alert with an id derived from its cause, so that it is raised only once. */
@@ -7,15 +9,22 @@ export type NewAlert = NewRecord<'alerts'> & { id: string };
 
 /** Writes the alerts that are switched on and have not been raised before. */
 export async function raiseAlerts(user: UserScope, alerts: NewAlert[]): Promise<void> {
-  const wanted = alerts.filter(({ kind }) => kind === 'brief' || user.profile.alerts[kind]);
-  if (wanted.length === 0) return;
-  await user.transact(async (transaction) => {
-    const raised = await transaction.getMany(
-      'alerts',
-      wanted.map(({ id }) => id),
-    );
-    const raisedIds = new Set(raised.map(({ id }) => id));
-    for (const alert of wanted)
-      if (!raisedIds.has(alert.id)) transaction.put('alerts', alert.id, alert);
-  });
+  if (alerts.length === 0) return;
+  await user.transact((transaction) => raiseAlertsIn(transaction, user, alerts));
+}
+
+/** The same within a transaction, which must not have written yet. */
+export async function raiseAlertsIn(
+  transaction: RecordTransaction,
+  user: UserScope,
+  alerts: NewAlert[],
+): Promise<void> {
+  const wanted = alerts.filter(({ kind }) => isSwitchedOn(kind, user.profile));
+  const raised = await transaction.getMany(
+    'alerts',
+    wanted.map(({ id }) => id),
+  );
+  const raisedIds = new Set(raised.map(({ id }) => id));
+  for (const alert of wanted)
+    if (!raisedIds.has(alert.id)) transaction.put('alerts', alert.id, alert);
 }
