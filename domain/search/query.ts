@@ -22,6 +22,8 @@ export interface QueryWord {
 }
 
 export interface Query {
+  /** Only the words that count. Parsing it gives the same query. */
+  text: string;
   /** Longest first, since that is likeliest to rule a record out. */
   words: QueryWord[];
   /** Words past the limit were left out. */
@@ -30,13 +32,15 @@ export interface Query {
 
 export function parseQuery(text: string, locale: Locale): Query {
   const typed = [...new Set(text.slice(0, queryLimits.characters).toLowerCase().match(WORD))];
-  const words = typed
-    .slice(0, queryLimits.words)
-    .sort((a, b) => b.length - a.length)
-    .map((word) => distinctTerms(termsOf(word)))
-    .filter((spellings) => spellings.length > 0)
-    .map((spellings) => queryWord(spellings, locale));
-  return { words, isCut: typed.length > queryLimits.words || text.length > queryLimits.characters };
+  const kept = typed.slice(0, queryLimits.words).sort((a, b) => b.length - a.length);
+  return {
+    text: kept.join(' '),
+    words: kept
+      .map((word) => distinctTerms(termsOf(word)))
+      .filter((spellings) => spellings.length > 0)
+      .map((spellings) => queryWord(spellings, locale)),
+    isCut: typed.length > kept.length || text.length > queryLimits.characters,
+  };
 }
 
 function queryWord(spellings: string[], locale: Locale): QueryWord {

@@ -3,18 +3,22 @@ import type { RecordOf } from '@/types/records';
 
 import { noteOutline } from '../notes/plain-text';
 
-export type ResultType =
-  | 'memo'
-  | 'scribe'
-  | 'contact'
-  | 'commitment'
-  | 'mail'
-  | 'meeting'
-  | 'conversation'
-  | 'attachment'
-  | 'brief'
-  | 'fact'
-  | 'scenario';
+/** The groups of results, in their usual order, and the collection that each comes from. */
+export const resultTypes = {
+  contact: 'contacts',
+  memo: 'notes',
+  scribe: 'notes',
+  commitment: 'commitments',
+  mail: 'messages',
+  meeting: 'meetings',
+  conversation: 'chatMessages',
+  attachment: 'chatMessages',
+  brief: 'briefs',
+  fact: 'facts',
+  scenario: 'scenarios',
+} as const;
+export type ResultType = keyof typeof resultTypes;
+export type SearchedCollection = (typeof resultTypes)[ResultType];
 
 /** A record as search sees it. */
 export interface Searchable {
@@ -23,14 +27,12 @@ export interface Searchable {
   /** Its other texts. A result says which of them matched. */
   parts: string[];
   at: number | null;
+  /** Shown beside the date. */
+  author?: string;
 }
 
-type Sources<Names extends CollectionName> = {
-  [Name in Names]: (record: RecordOf<Name>) => Searchable;
-};
-
 /** To search a further collection, add its entry. The server then rebuilds its indexes. */
-const entries = {
+const sources: { [Name in SearchedCollection]: (record: RecordOf<Name>) => Searchable } = {
   notes(note) {
     const { title, text } = noteOutline(note);
     return { type: note.kind, title, parts: [text], at: note.updatedAt };
@@ -56,6 +58,7 @@ const entries = {
       message.attachmentNames.join(' · '),
     ],
     at: message.receivedAt,
+    author: fromName || fromEmail,
   }),
   meetings: ({ title, location, attendees, startAt }) => ({
     type: 'meeting',
@@ -90,12 +93,9 @@ const entries = {
     ],
     at: createdAt,
   }),
-} satisfies Partial<Sources<CollectionName>>;
+};
 
-export type SearchedCollection = keyof typeof entries;
-export const searchedCollections = Object.keys(entries) as SearchedCollection[];
-
-const sources: Sources<SearchedCollection> = entries;
+export const searchedCollections = Object.keys(sources) as SearchedCollection[];
 
 export function searchableOf<Name extends SearchedCollection>(
   collection: Name,

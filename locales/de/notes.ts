@@ -1,3 +1,60 @@
 import type { notes as english } from '../en/notes';
 
-export const notes: typeof english = {};
+export const notes: typeof english = {
+  memo: {
+    list: 'Memos',
+    one: 'Memo',
+    new: 'Neues Memo',
+    search: 'Memos durchsuchen',
+    placeholder: 'Was möchten Sie festhalten?',
+    emptyTitle: 'Noch keine Memos',
+    emptyMessage: 'Halten Sie einen Gedanken fest und finden Sie ihn jederzeit wieder.',
+    deleted: 'Memo gelöscht',
+  },
+  scribe: {
+    list: 'Scribe',
+    one: 'Dokument',
+    new: 'Neues Dokument',
+    search: 'Dokumente durchsuchen',
+    placeholder: 'Schreiben Sie los',
+    emptyTitle: 'Noch keine Dokumente',
+    emptyMessage: 'Schreiben Sie längere Texte mit Überschriften, Listen und Versionsverlauf.',
+    deleted: 'Dokument gelöscht',
+  },
+  untitled: 'Ohne Titel',
+  title: 'Titel',
+  text: 'Text',
+  saved: 'Gespeichert · {{when}}',
+  savesItself: 'Wird beim Tippen gespeichert',
+  actions: 'Weitere Aktionen',
+  share: 'Als Text teilen',
+  tooLong:
+    'Diese Notiz hat {{length}} Zeichen, erlaubt sind {{limit}}. Ihr Text liegt nur auf diesem Gerät. Kürzen Sie ihn, damit er synchronisiert wird.',
+  format: {
+    bar: 'Formatierung',
+    heading1: 'Überschrift',
+    heading2: 'Zwischenüberschrift',
+    bold: 'Fett',
+    italic: 'Kursiv',
+    unorderedList: 'Aufzählung',
+    orderedList: 'Nummerierte Liste',
+  },
+  link: {
+    add: 'Link einfügen',
+    address: 'Webadresse',
+  },
+  history: {
+    title: 'Versionsverlauf',
+    open_one: '{{count}} Version',
+    open_other: '{{count}} Versionen',
+    words_one: '{{count}} Wort',
+    words_other: '{{count}} Wörter',
+    conflictWords_one: 'Gleichzeitige Änderung · {{count}} Wort',
+    conflictWords_other: 'Gleichzeitige Änderung · {{count}} Wörter',
+    preview: 'Früherer Text',
+    restore: 'Wiederherstellen',
+    all: 'Alle Versionen',
+    restored: 'Wiederhergestellt. Der ersetzte Text liegt im Verlauf.',
+    conflict: 'Auf zwei Geräten bearbeitet. Der andere Text bleibt als Version erhalten.',
+  },
+};

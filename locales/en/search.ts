@@ -1,1 +1,32 @@
-export const search = {};
+export const search = {
+  title: 'Memory Search',
+  field: 'Search your memory',
+  offline: 'Only what is on this device is searched.',
+  failed: 'Only this device could be searched.',
+  cut: 'That is a long search, so only its beginning counts.',
+  scope: 'Where to search',
+  everything: 'Everything',
+  more: 'Show more',
+  start: {
+    title: 'Find anything',
+    message: 'One search covers your notes, mail, people, promises, meetings, briefs and chats.',
+    noWords: 'Type a word, a name or a number. Punctuation is not searched.',
+  },
+  none: {
+    title: 'Nothing found',
+    message: 'Every word has to match. Try fewer words, or just their beginnings.',
+  },
+  types: {
+    contact: 'Contacts',
+    memo: 'Memos',
+    scribe: 'Documents',
+    commitment: 'Commitments',
+    mail: 'Mail',
+    meeting: 'Meetings',
+    conversation: 'Conversations',
+    attachment: 'Attachments',
+    brief: 'Briefs',
+    fact: 'Facts',
+    scenario: 'Scenarios',
+  },
+};

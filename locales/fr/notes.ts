@@ -1,3 +1,61 @@
 import type { notes as english } from '../en/notes';
 
-export const notes: typeof english = {};
+export const notes: typeof english = {
+  memo: {
+    list: 'Mémos',
+    one: 'Mémo',
+    new: 'Nouveau mémo',
+    search: 'Rechercher dans les mémos',
+    placeholder: 'Que voulez-vous retenir ?',
+    emptyTitle: 'Aucun mémo pour l’instant',
+    emptyMessage: 'Notez une idée et retrouvez-la quand vous en aurez besoin.',
+    deleted: 'Mémo supprimé',
+  },
+  scribe: {
+    list: 'Scribe',
+    one: 'Document',
+    new: 'Nouveau document',
+    search: 'Rechercher dans les documents',
+    placeholder: 'Commencez à écrire',
+    emptyTitle: 'Aucun document pour l’instant',
+    emptyMessage: 'Rédigez des textes plus longs, avec titres, listes et historique des versions.',
+    deleted: 'Document supprimé',
+  },
+  untitled: 'Sans titre',
+  title: 'Titre',
+  text: 'Texte',
+  saved: 'Enregistré · {{when}}',
+  savesItself: 'Enregistrement automatique',
+  actions: 'Autres actions',
+  share: 'Partager en texte',
+  tooLong:
+    'Cette note compte {{length}} caractères, pour une limite de {{limit}}. Votre texte n’est conservé que sur cet appareil. Raccourcissez-le pour le synchroniser.',
+  format: {
+    bar: 'Mise en forme',
+    heading1: 'Titre de section',
+    heading2: 'Sous-titre',
+    bold: 'Gras',
+    italic: 'Italique',
+    unorderedList: 'Liste à puces',
+    orderedList: 'Liste numérotée',
+  },
+  link: {
+    add: 'Ajouter un lien',
+    address: 'Adresse web',
+  },
+  history: {
+    title: 'Historique des versions',
+    open_one: '{{count}} version',
+    open_other: '{{count}} versions',
+    words_one: '{{count}} mot',
+    words_other: '{{count}} mots',
+    conflictWords_one: 'Modification en conflit · {{count}} mot',
+    conflictWords_other: 'Modification en conflit · {{count}} mots',
+    preview: 'Texte antérieur',
+    restore: 'Restaurer cette version',
+    all: 'Toutes les versions',
+    restored: 'Version restaurée. Le texte remplacé est dans l’historique.',
+    conflict:
+      'Ce texte a été modifié sur deux appareils. L’autre texte est conservé comme version.',
+  },
+};

@@ -1,0 +1,1 @@
+export { ScribeScreen as default } from '@/screens/notes/NoteListScreen';
