@@ -12,6 +12,9 @@ const stemmers: Record<Locale, (word: string) => string> = { en: english, fr: fr
 /** Short stems of a language that is not the user's mislead: in French, "notes" would find "not". */
 const SHORTEST_STEM = { own: 3, foreign: 5 };
 
+/** The small words of "l'énergie" and "Amira's", which a record need not hold. */
+const CLITICS = /\b(?:[cdjlmnst]|qu)['’](?=\p{L})|['’]s(?!\p{L})/gu;
+
 const fit = { whole: 3, beginning: 2, inflected: 1, none: 0 } as const;
 
 export interface QueryWord {
@@ -31,7 +34,8 @@ export interface Query {
 }
 
 export function parseQuery(text: string, locale: Locale): Query {
-  const typed = [...new Set(text.slice(0, queryLimits.characters).toLowerCase().match(WORD))];
+  const beginning = text.slice(0, queryLimits.characters).toLowerCase();
+  const typed = [...new Set(beginning.replace(CLITICS, ' ').match(WORD))];
   const kept = typed.slice(0, queryLimits.words).sort((a, b) => b.length - a.length);
   return {
     text: kept.join(' '),

@@ -1,4 +1,3 @@
-import type { CollectionName } from '@/constants/collections';
 import type { RecordOf } from '@/types/records';
 
 import { noteOutline } from '../notes/plain-text';

@@ -51,7 +51,13 @@ export function FormatBar({ active, onToggle, onLink }: FormatBarProps): ReactEl
           </Touchable>
         );
       })}
-      <IconButton kind="bare" icon="link" tone="text" label={t('notes.link.add')} onPress={onLink} />
+      <IconButton
+        kind="bare"
+        icon="link"
+        tone="text"
+        label={t('notes.link.add')}
+        onPress={onLink}
+      />
     </View>
   );
 }

@@ -22,7 +22,12 @@ interface HistorySheetProps {
   onClose: () => void;
 }
 
-export function HistorySheet({ kind, versions, onRestore, onClose }: HistorySheetProps): ReactElement {
+export function HistorySheet({
+  kind,
+  versions,
+  onRestore,
+  onClose,
+}: HistorySheetProps): ReactElement {
   const t = useText();
   const format = useFormat();
   const now = useNow();
@@ -51,7 +56,11 @@ export function HistorySheet({ kind, versions, onRestore, onClose }: HistoryShee
               </ScrollView>
             )}
           </Card>
-          <Button icon="rotate-ccw" label={t('notes.history.restore')} onPress={() => onRestore(chosen)} />
+          <Button
+            icon="rotate-ccw"
+            label={t('notes.history.restore')}
+            onPress={() => onRestore(chosen)}
+          />
           <Button kind="secondary" label={t('notes.history.all')} onPress={() => setChosen(null)} />
         </>
       ) : (

@@ -55,12 +55,20 @@ export function NoteEditor({ id, kind, note, find }: NoteEditorProps): ReactElem
           onChangeText={(title) => writer.setTitle(title)}
           style={styles.title}
         />
-        <NoteStatus note={note} overlong={overlong} onRestore={(version) => writer.restore(version)} />
+        <NoteStatus
+          note={note}
+          overlong={overlong}
+          onRestore={(version) => writer.restore(version)}
+        />
         {isLoaded &&
           (kind === 'memo' ? (
             <MemoBody body={body} writer={writer} found={found} autoFocus={isNew} />
           ) : (
-            <ScribeBody body={body} reveal={found?.word} onChange={(html) => writer.setBody(html)} />
+            <ScribeBody
+              body={body}
+              reveal={found?.word}
+              onChange={(html) => writer.setBody(html)}
+            />
           ))}
       </Column>
     </Screen>

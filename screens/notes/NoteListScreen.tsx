@@ -67,7 +67,12 @@ function NoteList({ kind }: { kind: NoteKind }): ReactElement {
           {newButton}
         </EmptyState>
       ) : (
-        <List data={notes} renderItem={renderNote} keyExtractor={keyOf} ListEmptyComponent={Spinner} />
+        <List
+          data={notes}
+          renderItem={renderNote}
+          keyExtractor={keyOf}
+          ListEmptyComponent={Spinner}
+        />
       )}
     </Screen>
   );

@@ -29,7 +29,11 @@ export function NoteMenu({ note }: { note: Note }): ReactElement {
 
   return (
     <>
-      <IconButton icon="more-horizontal" label={t('notes.actions')} onPress={() => setIsOpen(true)} />
+      <IconButton
+        icon="more-horizontal"
+        label={t('notes.actions')}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <Sheet title={t(`notes.${note.kind}.one`)} onClose={close}>
           <RowGroup>

@@ -53,7 +53,9 @@ export function NoteStatus({ note, overlong, onRestore }: NoteStatusProps): Reac
     <Column>
       <Row style={styles.line}>
         <Text size="caption" tone="muted" style={styles.saved}>
-          {note ? t('notes.saved', { when: format.ago(note.updatedAt, now) }) : t('notes.savesItself')}
+          {note
+            ? t('notes.saved', { when: format.ago(note.updatedAt, now) })
+            : t('notes.savesItself')}
         </Text>
         {versions.length > 0 && (
           <Chip

@@ -17,7 +17,10 @@ import { useFormat } from '@/hooks/use-profile';
 import { sourceHref } from '@/lib/links';
 import type { Result } from '@/lib/search/merge-results';
 
-const typeIcons: Partial<Record<ResultType, IconName>> = { memo: 'edit-3', attachment: 'paperclip' };
+const typeIcons: Partial<Record<ResultType, IconName>> = {
+  memo: 'edit-3',
+  attachment: 'paperclip',
+};
 
 /** The screen of the hit's record, told where the match is when the record can be long. */
 function hrefOf(hit: SearchHit, query: Query): string {

@@ -54,10 +54,17 @@ export function SearchScreen(): ReactElement {
       );
     if (groups.length > 0)
       return (
-        <ResultList groups={groups} query={device.query} isNarrowed={type !== null} onNarrow={setType} />
+        <ResultList
+          groups={groups}
+          query={device.query}
+          isNarrowed={type !== null}
+          onNarrow={setType}
+        />
       );
     if (isSearching) return <Spinner />;
-    return <EmptyState icon="search" title={t('search.none.title')} message={t('search.none.message')} />;
+    return (
+      <EmptyState icon="search" title={t('search.none.title')} message={t('search.none.message')} />
+    );
   }
 
   return (

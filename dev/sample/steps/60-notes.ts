@@ -7,11 +7,36 @@ import { people } from '../people';
 const { amira, jonas, marc, priya, sofia, tom } = people;
 
 const memos: [id: string, age: number, title: string, body: string][] = [
-  ['lisbon-offsite', 3 * HOUR, 'Lisbon offsite', `Two nights, 24 people. ${sofia.name} knows a venue near the river.\n\nOpen: the budget, a speaker for the first evening, and whether the Zürich team flies in a day early.`],
-  ['grid-call', 26 * HOUR, 'Call on the grid bill', `${jonas.name} expects connection permits to speed up by spring. His colleague Frau Müller runs the tender.`],
-  ['budget-questions', 3 * DAY, `Questions for ${amira.name}`, "Is the hiring plan still in the budget?\nWho signs above 50k?\nHer worry, in her words: « le prix de l'énergie »."],
-  ['auditors', 6 * DAY, '', `Auditors\n${priya.name} would like an introduction before the quarter closes.`],
-  ['reading', 19 * DAY, 'Reading list', `From ${tom.name}: the battery storage outlook, and his essay on running shorter meetings.`],
+  [
+    'lisbon-offsite',
+    3 * HOUR,
+    'Lisbon offsite',
+    `Two nights, 24 people. ${sofia.name} knows a venue near the river.\n\nOpen: the budget, a speaker for the first evening, and whether the Zürich team flies in a day early.`,
+  ],
+  [
+    'grid-call',
+    26 * HOUR,
+    'Call on the grid bill',
+    `${jonas.name} expects connection permits to speed up by spring. His colleague Frau Müller runs the tender.`,
+  ],
+  [
+    'budget-questions',
+    3 * DAY,
+    `Questions for ${amira.name}`,
+    "Is the hiring plan still in the budget?\nWho signs above 50k?\nHer worry, in her words: « le prix de l'énergie ».",
+  ],
+  [
+    'auditors',
+    6 * DAY,
+    '',
+    `Auditors\n${priya.name} would like an introduction before the quarter closes.`,
+  ],
+  [
+    'reading',
+    19 * DAY,
+    'Reading list',
+    `From ${tom.name}: the battery storage outlook, and his essay on running shorter meetings.`,
+  ],
 ];
 
 const planOpening =
@@ -23,7 +48,13 @@ const planOpenPoints = `<h2>Still open</h2><ul><li>The signed budget, from ${ami
 export async function addSample(user: UserScope): Promise<void> {
   const now = user.server.now();
   const notes: (NewRecord<'notes'> & { id: string })[] = [
-    ...memos.map(([id, age, title, body]) => ({ id, kind: 'memo' as const, title, body, updatedAt: now - age })),
+    ...memos.map(([id, age, title, body]) => ({
+      id,
+      kind: 'memo' as const,
+      title,
+      body,
+      updatedAt: now - age,
+    })),
     {
       id: 'offsite-plan',
       kind: 'scribe',
