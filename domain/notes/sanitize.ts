@@ -8,7 +8,7 @@ const filter = new FilterXSS({
   stripIgnoreTagBody: ['script', 'style'],
   safeAttrValue(_tag, _name, value) {
     const address = friendlyAttrValue(value);
-    return /^(https?:\/\/|mailto:)/i.test(address) ? escapeAttrValue(address) : '';
+    return /^https?:\/\//i.test(address) ? escapeAttrValue(address) : '';
   },
 });
 

@@ -5,6 +5,8 @@ const LEAD_CHARACTERS = 30;
 const SNIPPET_CHARACTERS = 240;
 /** Whole words, about a thousand characters at a time. */
 const STRETCH = /[^]{1,1000}\S*/g;
+/** Headings and list items would otherwise run into what follows. */
+const BARE_LINE_END = /([\p{L}\p{N}]) *\n\s*(?:• )?/gu;
 
 export interface Span {
   start: number;
@@ -37,8 +39,9 @@ export function excerpt(text: string, position: number): string {
     to < text.length ? `${rest.replace(/\s+\S*$/, '')}…` : rest,
   ]
     .join('')
-    .replace(/\s+/g, ' ')
-    .trim();
+    .trim()
+    .replace(BARE_LINE_END, '$1 · ')
+    .replace(/\s+/g, ' ');
 }
 
 /** The text in pieces, of which every second one is a word that the query matches. */

@@ -22,6 +22,7 @@ export function RichEditor({
   readOnly,
   reveal,
   onChange,
+  onLinkPress,
   onFormats,
 }: RichEditorProps): ReactElement {
   const pell = useRef<PellEditor>(null);
@@ -70,6 +71,7 @@ export function RichEditor({
         content.current = html;
         onChange?.(html);
       }}
+      onLink={onLinkPress}
       style={styles.editor}
     />
   );

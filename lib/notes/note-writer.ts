@@ -44,7 +44,9 @@ export class NoteWriter {
       return;
     }
     if (body !== (note?.body ?? '')) {
-      const isDue = note && isVersionDue(note, body, this.lastVersionAt, Date.now());
+      // Another device may have edited the body while this one showed its overlong text.
+      const wasHidden = this.store.getState().overlong !== null;
+      const isDue = note && (wasHidden || isVersionDue(note, body, this.lastVersionAt, Date.now()));
       if (isDue || !note) this.lastVersionAt = Date.now();
       this.save({ body, versions: isDue ? withCurrentText(note) : undefined });
     }

@@ -77,5 +77,5 @@ export function NoteEditor({ id, kind, note, find }: NoteEditorProps): ReactElem
 
 const styles = StyleSheet.create({
   page: { paddingHorizontal: space.md, paddingBottom: space.sm },
-  title: { fontSize: typeScale.title.fontSize, fontWeight: weights.bold },
+  title: { fontSize: typeScale.heading.fontSize, fontWeight: weights.bold },
 });

@@ -1,7 +1,9 @@
 import { useRef, useState, type ReactElement } from 'react';
 
 import { useText } from '@/hooks/use-text';
+import { openLink } from '@/lib/open-link';
 import type { RichEditorHandle, TextFormat } from '@/lib/services/rich-editor';
+import { showToast } from '@/lib/toast';
 
 import { FormatBar } from './FormatBar';
 import { LinkSheet } from './LinkSheet';
@@ -30,6 +32,14 @@ export function ScribeBody({ body, reveal, onChange }: ScribeBodyProps): ReactEl
     setTimeout(() => editor.current?.link(url));
   }
 
+  /** A tap on a link may only be meant to place the caret. */
+  function offerLink(url: string): void {
+    showToast({
+      message: url,
+      action: { label: t('notes.link.open'), onPress: () => openLink(url) },
+    });
+  }
+
   return (
     <>
       <SafeDocument
@@ -39,6 +49,7 @@ export function ScribeBody({ body, reveal, onChange }: ScribeBodyProps): ReactEl
         html={body}
         reveal={reveal}
         onChange={onChange}
+        onLinkPress={offerLink}
         onFormats={setActive}
       />
       <FormatBar active={active} onToggle={toggle} onLink={() => setIsLinking(true)} />

@@ -16,7 +16,11 @@ async function withNote(kind) {
     await writer.load();
     return writer;
   };
-  return { open, addDevice: () => createDevice(backend, user.uid), stored: () => user.get('notes', 'plan') };
+  return {
+    open,
+    addDevice: () => createDevice(backend, user.uid),
+    stored: () => user.get('notes', 'plan'),
+  };
 }
 
 async function largestRow({ storage }) {
@@ -29,23 +33,26 @@ test.each([
   ['scribe', 'later', ['Earlier edit', 'Original']],
   ['memo', 'earlier', ['Earlier edit']],
   ['memo', 'later', ['Earlier edit']],
-])('a %s edited on two devices keeps the losing text when the %s edit syncs first', async (kind, first, history) => {
-  const { open, addDevice, stored } = await withNote(kind);
-  const [earlier, later] = [await addDevice(), await addDevice()];
-  earlier.goOffline();
-  later.goOffline();
-  (await open(earlier)).setBody('Earlier edit');
-  await new Promise((resolve) => setTimeout(resolve, 5));
-  (await open(later)).setBody('Later edit');
-  for (const device of first === 'earlier' ? [earlier, later] : [later, earlier])
-    await device.goOnline();
+])(
+  'a %s edited on two devices keeps the losing text when the %s edit syncs first',
+  async (kind, first, history) => {
+    const { open, addDevice, stored } = await withNote(kind);
+    const [earlier, later] = [await addDevice(), await addDevice()];
+    earlier.goOffline();
+    later.goOffline();
+    (await open(earlier)).setBody('Earlier edit');
+    await new Promise((resolve) => setTimeout(resolve, 5));
+    (await open(later)).setBody('Later edit');
+    for (const device of first === 'earlier' ? [earlier, later] : [later, earlier])
+      await device.goOnline();
 
-  const { body, versions } = await stored();
-  expect(body).toBe('Later edit');
-  expect(versions.map((version) => version.body)).toEqual(history);
-  expect(versions[0].fromConflict).toBe(true);
-  await expect.poll(() => earlier.records.get('notes', 'plan')).toMatchObject({ body, versions });
-});
+    const { body, versions } = await stored();
+    expect(body).toBe('Later edit');
+    expect(versions.map((version) => version.body)).toEqual(history);
+    expect(versions[0].fromConflict).toBe(true);
+    await expect.poll(() => earlier.records.get('notes', 'plan')).toMatchObject({ body, versions });
+  },
+);
 
 test('typing on while earlier keystrokes are being sent is no conflict', async () => {
   const { open, addDevice, stored } = await withNote('memo');
@@ -71,7 +78,9 @@ test('the largest document and its history fit a Firestore document and a device
     await device.goOnline();
   }
   const { body, versions } = await stored();
-  expect([body, ...versions.map((version) => version.body)].map((text) => text[0])).toEqual([...'八七六O']);
+  expect([body, ...versions.map((version) => version.body)].map((text) => text[0])).toEqual([
+    ...'八七六O',
+  ]);
 });
 
 test('text past the limit survives a restart, and syncs once it is shortened', async () => {

@@ -57,9 +57,13 @@ async function costOf(work) {
   const guarded = vi.spyOn(Transaction.prototype, 'get');
   const writes = vi.spyOn(Transaction.prototype, 'set');
   await work();
-  const sum = (spy, count) => spy.mock.settledResults.reduce((all, { value }) => all + count(value), 0);
+  const sum = (spy, count) =>
+    spy.mock.settledResults.reduce((all, { value }) => all + count(value), 0);
   const cost = {
-    reads: sum(queries, ({ size }) => size || 1) + sum(lookups, ({ length }) => length) + sum(guarded, () => 1),
+    reads:
+      sum(queries, ({ size }) => size || 1) +
+      sum(lookups, ({ length }) => length) +
+      sum(guarded, () => 1),
     writes: writes.mock.calls.length,
   };
   vi.restoreAllMocks();
@@ -78,11 +82,33 @@ test('one query finds every type of record, and says where it matched', async ()
     to.put('messages', 'mail', mail('See you in Lisbon'));
     to.put('meetings', 'meeting', { title: 'Offsite', location: 'Lisbon', startAt: 1, endAt: 2 });
     to.put('chatMessages', 'conversation', { ...chat, text: 'When is Lisbon?' });
-    to.put('chatMessages', 'attachment', { ...chat, text: 'Read this', attachmentName: 'venue.pdf', attachmentText: 'Rooms in Lisbon' });
-    to.put('briefs', 'brief', { type: 'morning', date: '2026-01-05', status: 'ready', sections: [section(1, 'A free day.'), section(2, 'Rain in Lisbon.')], createdAt: 1 });
+    to.put('chatMessages', 'attachment', {
+      ...chat,
+      text: 'Read this',
+      attachmentName: 'venue.pdf',
+      attachmentText: 'Rooms in Lisbon',
+    });
+    to.put('briefs', 'brief', {
+      type: 'morning',
+      date: '2026-01-05',
+      status: 'ready',
+      sections: [section(1, 'A free day.'), section(2, 'Rain in Lisbon.')],
+      createdAt: 1,
+    });
     to.put('facts', 'fact', { statement: 'Likes Lisbon', confidence: 1, createdAt: 1 });
-    to.put('facts', 'wrong', { statement: 'Born in Lisbon', markedWrong: true, confidence: 1, createdAt: 1 });
-    to.put('scenarios', 'scenario', { premise: 'A strike', horizon: 'week', factors: ['Lisbon'], outcomes: [], createdAt: 1 });
+    to.put('facts', 'wrong', {
+      statement: 'Born in Lisbon',
+      markedWrong: true,
+      confidence: 1,
+      createdAt: 1,
+    });
+    to.put('scenarios', 'scenario', {
+      premise: 'A strike',
+      horizon: 'week',
+      factors: ['Lisbon'],
+      outcomes: [],
+      createdAt: 1,
+    });
   });
 
   const hits = await api.search.find({ text: 'lisb' });
@@ -92,7 +118,9 @@ test('one query finds every type of record, and says where it matched', async ()
     expect(title + snippet).toContain('Lisbon');
   }
   expect(hits.find(({ id }) => id === 'brief').part).toBe(1);
-  expect((await searchMemory(user, 'lisbon', ['contacts'])).map(({ id }) => id)).toEqual(['contact']);
+  expect((await searchMemory(user, 'lisbon', ['contacts'])).map(({ id }) => id)).toEqual([
+    'contact',
+  ]);
 });
 
 test('a change is found at once and a deleted record never, before and after archiving', async () => {
@@ -117,7 +145,10 @@ test('a change is found at once and a deleted record never, before and after arc
 test('a query reads under 100 documents at 2,000 and at 20,000 records', async () => {
   const { backend, user, ids } = await setUp();
   await user.put('notes', 'old', memo('The budget review', Date.now() - 3 * 365 * DAY));
-  for (const [from, to] of [[0, 2_000], [2_000, 20_000]]) {
+  for (const [from, to] of [
+    [0, 2_000],
+    [2_000, 20_000],
+  ]) {
     await addFiller(user, from, to);
     await pause(SETTLE_MS);
     await backend.runJob(user, 'searchIndex');
@@ -125,7 +156,6 @@ test('a query reads under 100 documents at 2,000 and at 20,000 records', async (
     expect(await ids('budget review')).toEqual(['old']);
     for (const text of ['budget review', 'budget', 'b', 'a c e g i k m o q s u w', 'nowhere']) {
       const cost = await costOf(() => ids(text));
-      console.log('COST', to, text, cost);
       expect(cost.reads).toBeGreaterThan(10);
       expect(cost.reads).toBeLessThan(100);
       expect(cost.writes).toBe(0);
@@ -134,7 +164,6 @@ test('a query reads under 100 documents at 2,000 and at 20,000 records', async (
 
   await user.writeEach([1, 2, 3], (to, n) => to.put('messages', `new-${n}`, mail('News')));
   const upkeep = await costOf(() => backend.runJob(user, 'searchIndex'));
-  console.log('COST', upkeep);
   expect(upkeep.writes).toBe(1);
   expect(upkeep.reads).toBeLessThan(20);
 }, 300_000);
@@ -148,7 +177,11 @@ test('the device and the server rank alike', async () => {
   });
   const { records } = await createDevice(backend, user.uid);
   const onDevice = await new Promise<never[]>((resolve) =>
-    searchDevice(records.store.getState().tables, parseQuery('plans', 'en'), (matches, isComplete) => isComplete && resolve(matches)),
+    searchDevice(
+      records.store.getState().tables,
+      parseQuery('plans', 'en'),
+      (matches, isComplete) => isComplete && resolve(matches),
+    ),
   );
   const order = onDevice.sort(byRank).map(({ record }) => record.id);
   expect(order).toHaveLength(8);
@@ -188,7 +221,8 @@ test('indexing survives being stopped after any write, and clears old pages away
 test("empty, punctuation-only and very long queries get an answer, and never another user's", async () => {
   const { backend, user, ids } = await setUp();
   await user.put('notes', 'mine', memo('Lisbon'));
-  for (const text of ['', '  ', '?!… (*)', 'x'.repeat(100_000)]) expect(await ids(text)).toEqual([]);
+  for (const text of ['', '  ', '?!… (*)', 'x'.repeat(100_000)])
+    expect(await ids(text)).toEqual([]);
   expect(await ids('Lisbon '.repeat(20_000))).toEqual(['mine']);
   expect(await (await backend.createUser()).api.search.find({ text: 'Lisbon' })).toEqual([]);
 });

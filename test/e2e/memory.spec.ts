@@ -9,7 +9,10 @@ import { expect, test } from './fixtures';
 const textOf = (page) => page.getByRole('textbox', { name: 'Text', exact: true });
 const press = (page, name) => page.getByRole('button', { name }).last().click();
 
-test('acceptance 9: a memo is found by a word in it, and opens at that word', async ({ page, open }) => {
+test('acceptance 9: a memo is found by a word in it, and opens at that word', async ({
+  page,
+  open,
+}) => {
   await open('/memos');
   await press(page, 'New memo');
   await textOf(page).fill('Travel\nBook the Lisbon offsite');
@@ -23,7 +26,9 @@ test('acceptance 9: a memo is found by a word in it, and opens at that word', as
   await expect(page.getByRole('heading', { name: 'Memos' })).toBeVisible();
   await press(page, /Travel, Book the Lisbon offsite/);
   await expect
-    .poll(() => textOf(page).evaluate((field) => field.value.slice(field.selectionStart, field.selectionEnd)))
+    .poll(() =>
+      textOf(page).evaluate((field) => field.value.slice(field.selectionStart, field.selectionEnd)),
+    )
     .toBe('Lisbon');
 
   await press(page, 'More actions');
@@ -33,7 +38,11 @@ test('acceptance 9: a memo is found by a word in it, and opens at that word', as
   await expect(page.getByRole('button', { name: /Travel/ })).toHaveCount(1);
 });
 
-test('a memo keeps its text when the app closes unsynced, also past the limit', async ({ page, open, user }) => {
+test('a memo keeps its text when the app closes unsynced, also past the limit', async ({
+  page,
+  open,
+  user,
+}) => {
   await open('/memos');
   await expect(page.getByText('No memos yet')).toBeVisible();
   await page.route(/documents:(batchGet|commit)/, (route) => route.abort());
@@ -51,9 +60,18 @@ test('a memo keeps its text when the app closes unsynced, also past the limit', 
   await expect(textOf(page)).toHaveValue(pasted);
 });
 
-test('a document is formatted, shared, and restored from its history', async ({ page, open, user }) => {
+test('a document is formatted, shared, and restored from its history', async ({
+  page,
+  open,
+  user,
+}) => {
   const body = '<p>First draft</p><img src="data:," onerror="throw new Error()">';
-  await user.put('notes', 'plan', { kind: 'scribe', title: 'Plan', body, updatedAt: Date.now() - DAY });
+  await user.put('notes', 'plan', {
+    kind: 'scribe',
+    title: 'Plan',
+    body,
+    updatedAt: Date.now() - DAY,
+  });
   await open('/note/plan');
   const editor = textOf(page);
   const format = (name) => page.getByRole('switch', { name, exact: true }).click();
@@ -78,17 +96,26 @@ test('a document is formatted, shared, and restored from its history', async ({ 
 
   await press(page, 'More actions');
   const [shared] = await Promise.all([page.waitForEvent('download'), press(page, 'Share as text')]);
-  expect(readFileSync(await shared.path(), 'utf8')).toBe('Plan\n\nFirst draft\n• Venue https://example.org/venue');
+  expect(readFileSync(await shared.path(), 'utf8')).toBe(
+    'Plan\n\nFirst draft\n• Venue https://example.org/venue',
+  );
 
   await press(page, '1 version');
   await press(page, /2 words/);
   await expect(page.getByRole('textbox', { name: 'Earlier text' })).toHaveText('First draft');
   await press(page, 'Restore this version');
   await expect(editor).toHaveText('First draft');
-  await expect.poll(async () => (await user.get('notes', 'plan')).versions[0].body).toContain('Venue');
+  await expect
+    .poll(async () => (await user.get('notes', 'plan')).versions[0].body)
+    .toContain('Venue');
 });
 
-test('the server adds what is too old for the device, which alone answers offline', async ({ page, open, user, context }) => {
+test('the server adds what is too old for the device, which alone answers offline', async ({
+  page,
+  open,
+  user,
+  context,
+}) => {
   const ages = Array.from({ length: collections.briefs.onDevice.newest + 1 }, (_, age) => age);
   await user.writeEach(ages, (transaction, age) =>
     transaction.put('briefs', `brief-${age}`, {

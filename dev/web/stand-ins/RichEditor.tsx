@@ -55,6 +55,7 @@ export function RichEditor({
   readOnly,
   reveal,
   onChange,
+  onLinkPress,
   onFormats,
 }: RichEditorProps): ReactElement {
   const editor = useRef<HTMLDivElement>(null);
@@ -113,6 +114,11 @@ export function RichEditor({
         contentEditable={!readOnly}
         dangerouslySetInnerHTML={content}
         onInput={({ currentTarget }) => onChange?.(currentTarget.innerHTML)}
+        onClick={(event) => {
+          event.preventDefault();
+          const url = (event.target as Element).closest('a')?.getAttribute('href');
+          if (url) onLinkPress?.(url);
+        }}
         onPaste={(event) => {
           event.preventDefault();
           run(['insertText', event.clipboardData.getData('text/plain')]);
