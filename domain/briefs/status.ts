@@ -12,7 +12,7 @@ export function statusOf({ status, createdAt }: Brief, now: number): Brief['stat
 }
 
 export function newestFirst(briefs: readonly Brief[]): Brief[] {
-  return [...briefs].sort((a, b) => b.createdAt - a.createdAt);
+  return [...briefs].sort((a, b) => (b.asOf ?? b.createdAt) - (a.asOf ?? a.createdAt));
 }
 
 export function latestBrief(briefs: readonly Brief[]): Brief | undefined {

@@ -1,3 +1,326 @@
 import type { brief as english } from '../en/brief';
 
-export const brief: typeof english = {};
+export const brief: typeof english = {
+  title: {
+    morning: 'Brief du matin',
+    evening: 'Brief du soir',
+  },
+  section: {
+    day: 'Journée',
+    world: 'Monde',
+    relations: 'Relations',
+    holding: 'En suspens',
+    dayDone: 'Bilan du jour',
+  },
+  ready: {
+    morning: 'Votre Brief du matin est prêt',
+    evening: 'Votre Brief du soir est prêt',
+  },
+  unavailable: 'Brief indisponible, réessayez',
+  firstArrives: 'Votre premier brief arrive à {{time}}.',
+  briefMeNow: 'Faire le point maintenant',
+  preparing: 'Préparation de votre brief…',
+  recording: 'La voix s’enregistre. Vous pouvez déjà lire.',
+  audioGone: 'L’audio des anciens briefs n’est pas conservé.',
+  saved: 'disponible hors ligne',
+  offlineSaved: 'Ce brief est enregistré : vous pouvez l’écouter.',
+  offlineUnsaved: 'Vous pouvez lire ce brief. Connectez-vous pour l’écouter.',
+  minutes: '{{minutes}} min',
+  tally: {
+    meetings_one: '{{count}} réunion',
+    meetings_other: '{{count}} réunions',
+    promisesDue_one: '{{count}} échéance',
+    promisesDue_other: '{{count}} échéances',
+    stories_one: '{{count}} actualité',
+    stories_other: '{{count}} actualités',
+  },
+  list: {
+    title: 'Briefs',
+    open: 'Tous les briefs',
+    empty: 'Pas encore de brief',
+  },
+  player: {
+    play: 'Écouter',
+    pause: 'Pause',
+    stop: 'Arrêter l’écoute',
+    open: 'Ouvrir le lecteur',
+    previous: 'Section précédente',
+    next: 'Section suivante',
+    replay: 'Réécouter : {{section}}',
+    speed: 'Vitesse {{speed}}',
+    position: 'Position dans le brief',
+    ask: 'Poser une question à ce sujet',
+    mini: 'En cours d’écoute',
+  },
+  action: {
+    snooze: 'Reporter',
+    chase: 'Relancer',
+    track: 'Suivre',
+    review: 'Relire le brouillon',
+    followUp: 'Reprendre contact',
+    reply: 'Préparer une réponse',
+    cueCard: 'Fiche',
+    debrief: 'Débrief',
+    open: 'Ouvrir',
+    openStory: 'Voir l’article',
+    openScenario: 'Voir le scénario',
+    check: 'Vérifier la connexion',
+    done: 'Fait',
+  },
+  outcome: {
+    done: 'Fait',
+    cancelled: 'Annulé',
+    snoozed: 'Reporté',
+    chased: 'Relancé',
+    sent: 'Envoyé',
+    rejected: 'Refusé',
+    handled: 'Traité',
+    tracked: 'Suivi',
+    dismissed: 'Ignoré',
+    inTouch: 'Contact repris',
+    debriefed: 'Débrief fait',
+    synced: 'De nouveau synchronisé',
+    removed: 'Supprimé',
+  },
+  voice: {
+    title: 'Voix',
+    hint: 'La nouvelle voix vous lira votre prochain brief.',
+  },
+  errors: {
+    speech: 'La voix est indisponible pour le moment. Vous pouvez toujours lire le brief.',
+    playback: 'Impossible de lire l’audio. Vérifiez votre connexion et réessayez.',
+    dailyCap:
+      'Vous avez demandé {{most}} briefs aujourd’hui, c’est le maximum. Vos briefs programmés arrivent toujours.',
+  },
+  when: {
+    today: 'aujourd’hui',
+    todayAt: 'aujourd’hui à {{time}}',
+    yesterday: 'hier',
+    tomorrow: 'demain',
+    weekday: '{{weekday}}',
+    daysAgo: 'il y a {{days}} jours',
+    inDays: 'dans {{days}} jours',
+  },
+  say: {
+    untitled: 'Sans titre',
+    aContact: 'un de vos contacts',
+    pair: '{{first}} et {{second}}',
+    others_one: 'une autre personne',
+    others_other: '{{count}} autres personnes',
+    hello: {
+      morning: 'Bonjour',
+      afternoon: 'Bonjour',
+      evening: 'Bonsoir',
+    },
+    first: {
+      a: 'Commençons par l’essentiel.',
+      b: 'Voici ce qui compte le plus.',
+      c: 'D’abord, ce qui ne peut pas attendre.',
+    },
+    calm: {
+      a: 'Je ne vois rien d’urgent aujourd’hui.',
+      b: 'La journée s’annonce calme.',
+    },
+    calmEvening: {
+      a: 'Je ne vois rien qui presse ce soir.',
+      b: 'À ce que je vois, vous pouvez souffler.',
+    },
+    meeting: {
+      with: {
+        a: 'À {{time}}, vous retrouvez {{names}} pour « {{title}} ».',
+        b: 'Vous voyez {{names}} à {{time}}, pour « {{title}} ».',
+      },
+      plain: {
+        a: 'À {{time}}, vous avez « {{title}} ».',
+        b: '« {{title}} » commence à {{time}}.',
+      },
+      clash: 'Cela chevauche « {{title}} », à {{time}}.',
+      clashWith: 'Cela chevauche « {{title}} », à {{time}}, où vous retrouvez {{names}}.',
+      alsoClashes: 'Là aussi, deux réunions se chevauchent.',
+      restClash_one: 'Parmi les autres, une est aussi en conflit d’horaire.',
+      restClash_other: 'Parmi les autres, {{count}} sont aussi en conflit d’horaire.',
+      youOwe: '{{name}} attend toujours ceci de vous : {{text}}.',
+      owedToYou: '{{name}} vous doit toujours ceci : {{text}}.',
+      quiet:
+        'Vous n’avez pas échangé avec {{name}} depuis {{days}} jours : c’est l’occasion de renouer.',
+      total: 'En tout, {{total}} réunions vous attendent, et la dernière commence à {{time}}.',
+      only: 'Vous n’avez que cette réunion devant vous aujourd’hui.',
+      none: {
+        a: 'Aucune réunion ne vous attend aujourd’hui.',
+        b: 'Vous n’avez pas de réunion en vue aujourd’hui.',
+      },
+      allDay: '« {{title}} » est à votre agenda pour toute la journée.',
+      allDayTotal: 'En tout, {{total}} événements durent toute la journée.',
+    },
+    promise: {
+      to: {
+        a: 'Vous avez fait une promesse à {{name}} : {{text}}.',
+        b: '{{name}} compte sur vous pour ceci : {{text}}.',
+        c: 'Votre engagement envers {{name}} reste à tenir : {{text}}.',
+      },
+      own: {
+        a: 'Ceci est toujours sur votre liste : {{text}}.',
+        b: 'N’oubliez pas ceci : {{text}}.',
+      },
+      from: {
+        a: '{{name}} vous a fait une promesse : {{text}}.',
+        b: '{{name}} vous doit encore ceci : {{text}}.',
+      },
+      fromSomeone: 'Vous attendez toujours ceci : {{text}}.',
+      wasDue: {
+        a: 'L’échéance était {{when}}.',
+        b: 'Le délai a expiré {{when}}.',
+      },
+      isDue: 'C’est pour {{when}}.',
+      overdueTotal: 'En tout, {{total}} de vos engagements sont en retard.',
+      todayTotal: 'Au total, {{total}} engagements sont à tenir aujourd’hui.',
+      tomorrowTotal: 'Demain, il y en a {{total}} à tenir.',
+      owedTotal: 'En tout, {{total}} engagements pris envers vous sont arrivés à échéance.',
+      openTotal_one: 'Je garde un œil sur un engagement en cours.',
+      openTotal_other: 'Je garde un œil sur {{count}} engagements en cours.',
+    },
+    world: {
+      intro: {
+        a: 'Passons à l’actualité.',
+        b: 'Du côté de l’actualité.',
+      },
+      story: {
+        a: '{{source}} rapporte : {{story}}',
+        b: 'Selon {{source}} : {{story}}',
+      },
+      sameSource: {
+        a: 'Par ailleurs : {{story}}',
+        b: 'De la même source : {{story}}',
+        c: 'Autre sujet : {{story}}',
+      },
+      severalSources: '{{sources}} sources rapportent : {{story}}',
+      more_one: 'Un autre sujet vous attend dans Atlas.',
+      more_other: '{{count}} autres sujets vous attendent dans Atlas.',
+      manyMore: 'Bien d’autres sujets vous attendent dans Atlas.',
+      none: {
+        a: 'Rien de nouveau dans vos flux.',
+        b: 'Vos flux sont restés calmes.',
+      },
+      noFeeds:
+        'Je ne surveille aucune actualité pour vous. Choisissez un flux dans Cartographer, et je m’en charge.',
+    },
+    evidence: {
+      found_one: 'Un nouvel indice concerne votre scénario « {{premise}} ».',
+      found_other: '{{count}} nouveaux indices concernent votre scénario « {{premise}} ».',
+      headline: 'Le plus récent : {{story}}',
+      total: 'En tout, {{total}} de vos scénarios ont de nouveaux indices.',
+    },
+    relations: {
+      intro: {
+        a: 'Passons à vos relations.',
+        b: 'Du côté de vos contacts.',
+      },
+      quiet: {
+        a: 'Votre dernier échange avec {{name}} remonte à {{days}} jours.',
+        b: 'Avec {{name}}, c’est le silence depuis {{days}} jours.',
+        c: 'Après {{days}} jours, {{name}} apprécierait sans doute un mot de votre part.',
+      },
+      quietTotal: 'En tout, {{total}} contacts se sont éloignés.',
+      personInNews: '{{name}} apparaît dans l’actualité.',
+      firmInNews: '{{company}}, où travaille {{name}}, fait l’actualité.',
+      newsTotal: 'En tout, l’actualité concerne {{total}} de vos contacts.',
+      none: {
+        a: 'Aucun de vos contacts ne s’est éloigné.',
+        b: 'Vous n’avez personne à recontacter.',
+      },
+      nobodyElse: 'Vous n’avez personne d’autre à recontacter.',
+    },
+    holding: {
+      intro: {
+        a: 'Enfin, voici ce qui reste en suspens.',
+        b: 'Pour finir, les affaires en cours.',
+      },
+      none: 'Je ne garde rien en suspens pour vous.',
+      nothingElse: 'Je ne garde rien d’autre en suspens pour vous.',
+      apartFromMail: 'Les e-mails mis à part, je n’ai rien d’autre pour vous.',
+    },
+    mail: {
+      from: {
+        a: '{{name}} vous a écrit {{when}} à propos de « {{subject}} » et attend votre réponse.',
+        b: '{{name}} attend toujours votre retour sur « {{subject}} ».',
+      },
+      unnamed: 'Un message sur « {{subject}} » est arrivé {{when}} et attend votre réponse.',
+      total: 'En tout, {{total}} messages attendent votre réponse.',
+    },
+    draft: {
+      reply: 'J’ai préparé votre réponse à {{name}} sur « {{subject}} ».',
+      chase: 'Une relance pour {{name}} sur « {{subject}} » attend votre relecture.',
+      followup: 'Un mot pour {{name}} n’attend plus que votre accord.',
+      unnamed: 'Un brouillon sur « {{subject}} » attend votre relecture.',
+      failed: 'Votre message sur « {{subject}} » n’a pas pu être envoyé.',
+      total: 'Au total, {{total}} brouillons attendent votre décision.',
+    },
+    suggestion: {
+      owe: 'J’ai repéré dans vos e-mails une promesse de votre part, à suivre si vous le souhaitez : {{text}}.',
+      owed: 'On vous a promis ceci par e-mail, et je peux en assurer le suivi : {{text}}.',
+      total: 'J’ai {{total}} suggestions de ce genre pour vous dans Keeper.',
+    },
+    gap: {
+      email: {
+        stale:
+          'Vos e-mails ont été synchronisés pour la dernière fois {{when}} : il se peut que quelque chose m’échappe.',
+        never: 'Vos e-mails ne sont pas encore synchronisés : je ne sais pas ce qui vous attend.',
+        absent: 'Aucune messagerie n’est connectée, je ne vois donc pas vos e-mails.',
+      },
+      calendar: {
+        stale:
+          'Votre agenda a été synchronisé pour la dernière fois {{when}} : vos réunions ont pu changer.',
+        never: 'Votre agenda n’est pas encore synchronisé : des réunions peuvent m’échapper.',
+        absent: 'Je ne vois pas de réunion à venir, mais aucun agenda n’est connecté.',
+      },
+      reconnect: 'Il faut reconnecter le compte.',
+      feed_one: 'Je n’ai pas pu actualiser le flux {{title}} : des nouvelles ont pu m’échapper.',
+      feed_other:
+        'Je n’ai pas pu actualiser {{count}} de vos flux : des nouvelles ont pu m’échapper.',
+    },
+    done: {
+      owe: {
+        a: 'Vous avez bouclé ceci aujourd’hui : {{text}}.',
+        b: 'Voilà qui est rayé de votre liste : {{text}}.',
+      },
+      owed: 'On a tenu une promesse envers vous : {{text}}.',
+      total: 'En tout, {{total}} engagements ont été tenus aujourd’hui.',
+      meetings_one: 'Vous avez eu une réunion aujourd’hui.',
+      meetings_other: 'Vous avez eu {{count}} réunions aujourd’hui.',
+      sent_one: 'Un message est parti avec votre accord.',
+      sent_other: '{{count}} messages sont partis avec votre accord.',
+    },
+    slipped: {
+      to: {
+        a: 'Votre promesse à {{name}} était pour aujourd’hui et reste à tenir : {{text}}.',
+        b: '{{name}} attendait ceci aujourd’hui : {{text}}.',
+      },
+      own: 'Ceci était pour aujourd’hui et reste à faire : {{text}}.',
+      total: 'En tout, {{total}} engagements du jour restent à tenir.',
+    },
+    debrief: {
+      wanted: {
+        a: '« {{title}} » attend encore son débrief.',
+        b: 'Racontez-moi « {{title}} », tant que c’est frais.',
+      },
+      total: 'En tout, {{total}} réunions attendent leur débrief.',
+    },
+    tomorrow: {
+      starts: 'Demain, vous commencez à {{time}} par « {{title}} ».',
+      startsWith: 'Demain, vous commencez à {{time}} avec {{names}}, pour « {{title}} ».',
+      total: 'Vous avez {{total}} réunions demain.',
+      none: 'Vous n’avez aucune réunion demain.',
+    },
+    goodbye: {
+      day: {
+        a: 'C’est tout. Bonne journée.',
+        b: 'Voilà pour ce brief. Je veille au reste.',
+      },
+      night: {
+        a: 'C’est tout pour aujourd’hui. Bonne soirée.',
+        b: 'Nous avons fait le tour. Passez une bonne soirée.',
+      },
+    },
+  },
+  preparingDetail: 'Lecture de vos flux, de votre agenda et de vos engagements.',
+};

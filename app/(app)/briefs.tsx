@@ -1,0 +1,1 @@
+export { BriefListScreen as default } from '@/screens/brief/BriefListScreen';

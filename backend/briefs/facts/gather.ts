@@ -1,0 +1,128 @@
+import type { Query } from 'firebase-admin/firestore';
+
+import type { CollectionName } from '@/constants/collections';
+import { DAY } from '@/constants/time';
+import { FULL_DEPTH } from '@/domain/briefs/compose';
+import type { BriefFacts, Counted } from '@/domain/briefs/compose/facts';
+import { chunk } from '@/domain/lists';
+import { addLocalDays, startOfLocalDay } from '@/domain/local-time';
+import { meetingsOn } from '@/domain/meetings';
+import type { Commitment } from '@/types/commitment';
+import { undecidedStatuses, type Draft } from '@/types/draft';
+import type { Meeting } from '@/types/meeting';
+import type { RecordOf } from '@/types/records';
+
+import { countQuietContacts, quietContacts } from '../../contacts/lookup';
+import type { UserScope } from '../../records/user-scope';
+import { gatherNews, NO_NEWS } from './news';
+
+/** One more than a section names, since the opening may take one. */
+const FIRST_FEW = FULL_DEPTH.items + 1;
+/** Firestore allows 30 alternatives in a query, and each id is paired with two statuses. */
+const IDS_PER_QUERY = 15;
+
+interface Days {
+  todayStarts: number;
+  tomorrowEnds: number;
+}
+
+function onlyOpen(commitments: Query): Query {
+  return commitments.where('status', 'in', ['open', 'chased']);
+}
+
+async function countOf(query: Query): Promise<number> {
+  return (await query.count().get()).data().count;
+}
+
+async function counted<Name extends CollectionName>(
+  user: UserScope,
+  collection: Name,
+  narrow: (query: Query) => Query,
+): Promise<Counted<RecordOf<Name>>> {
+  const first = await user.list(collection, (all) => narrow(all).limit(FIRST_FEW));
+  const total =
+    first.length < FIRST_FEW ? first.length : await countOf(narrow(user.collection(collection)));
+  return { first, total };
+}
+
+async function merged<Item extends { id: string }>(lists: Promise<Item[]>[]): Promise<Item[]> {
+  return [...new Map((await Promise.all(lists)).flat().map((item) => [item.id, item])).values()];
+}
+
+function commitmentsFor(user: UserScope, days: Days, meetings: Meeting[]): Promise<Commitment[]> {
+  const attendeeIds = [
+    ...new Set(meetings.flatMap(({ attendeeContactIds }) => attendeeContactIds)),
+  ];
+  return merged([
+    user.list('commitments', (all) => onlyOpen(all).where('dueAt', '<', days.tomorrowEnds)),
+    user.list('commitments', (all) => all.where('doneAt', '>=', days.todayStarts)),
+    ...chunk(attendeeIds, IDS_PER_QUERY).map((ids) =>
+      user.list('commitments', (all) => onlyOpen(all).where('contactId', 'in', ids)),
+    ),
+  ]);
+}
+
+function draftsFor(user: UserScope, days: Days): Promise<Draft[]> {
+  return merged([
+    user.list('drafts', (all) => all.where('status', 'in', undecidedStatuses)),
+    user.list('drafts', (all) => all.where('decidedAt', '>=', days.todayStarts)),
+  ]);
+}
+
+/** Reads what a brief may name, and only counts the rest. */
+export async function gatherFacts(
+  user: UserScope,
+  occasion: Pick<BriefFacts, 'type' | 'date' | 'now' | 'told'>,
+): Promise<BriefFacts> {
+  const { type, date, now, told } = occasion;
+  const { profile } = user;
+  const days = {
+    todayStarts: startOfLocalDay(date, profile.timezone),
+    tomorrowEnds: startOfLocalDay(addLocalDays(date, 2), profile.timezone),
+  };
+  const [meetings, news, drafts, quiet, waitingMail, suggestions, accounts, scenarios] =
+    await Promise.all([
+      // An all-day event starts at midnight in some zone, which may be up to a day before ours.
+      user.list('meetings', (all) =>
+        all.where('startAt', '>=', days.todayStarts - DAY).where('startAt', '<', days.tomorrowEnds),
+      ),
+      type === 'morning' ? gatherNews(user, now, told) : NO_NEWS,
+      draftsFor(user, days),
+      quietContacts(user, FIRST_FEW),
+      counted(user, 'messages', (all) => all.where('state', '==', 'waiting').orderBy('receivedAt')),
+      counted(user, 'suggestions', (all) =>
+        all.where('status', '==', 'open').orderBy('createdAt', 'desc'),
+      ),
+      user.list('accounts'),
+      user.list('scenarios', (all) => all.where('evidence', '!=', [])),
+    ]);
+  const [commitments, openCommitments, quietTotal] = await Promise.all([
+    commitmentsFor(
+      user,
+      days,
+      type === 'morning' ? meetingsOn(meetings, date, profile.timezone) : [],
+    ),
+    countOf(onlyOpen(user.collection('commitments'))),
+    quiet.length < FIRST_FEW ? quiet.length : countQuietContacts(user),
+  ]);
+  const mentions = news.stories.flatMap((story) => story.mentions);
+  const contacts = await user.getMany('contacts', [
+    ...meetings.flatMap(({ attendeeContactIds }) => attendeeContactIds),
+    ...[...commitments, ...drafts, ...mentions].flatMap(({ contactId }) => contactId ?? []),
+  ]);
+  return {
+    ...occasion,
+    profile,
+    meetings,
+    commitments,
+    openCommitments,
+    contacts: new Map([...contacts, ...quiet].map((contact) => [contact.id, contact])),
+    quietContacts: { first: quiet, total: quietTotal },
+    waitingMail,
+    suggestions,
+    drafts,
+    accounts,
+    news,
+    scenarios,
+  };
+}

@@ -1,0 +1,42 @@
+import { useCallback, useMemo, useRef, type RefObject } from 'react';
+import type { ScrollView, ScrollViewProps, View } from 'react-native';
+
+import { SECOND } from '@/constants/time';
+
+/** After scrolling by hand, the reader is left alone for this long. */
+const HANDS_OFF_MS = 5 * SECOND;
+const ROOM_ABOVE = 88;
+
+interface FollowVoice {
+  scroller: RefObject<ScrollView | null>;
+  content: RefObject<View | null>;
+  scrollProps: ScrollViewProps;
+  /** Scrolls to a sentence, unless all of it is in view. */
+  reveal: (sentence: View) => void;
+}
+
+export function useFollowVoice(): FollowVoice {
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const view = useRef({ top: 0, height: 0, draggedAt: 0 });
+
+  const reveal = useCallback((sentence: View) => {
+    if (!content.current || Date.now() - view.current.draggedAt < HANDS_OFF_MS) return;
+    sentence.measureLayout(content.current, (_left, top, _width, height) => {
+      const offset = top - view.current.top;
+      if (offset < 0 || offset + height > view.current.height)
+        scroller.current?.scrollTo({ y: Math.max(top - ROOM_ABOVE, 0) });
+    });
+  }, []);
+
+  const scrollProps = useMemo<ScrollViewProps>(
+    () => ({
+      scrollEventThrottle: 100,
+      onLayout: ({ nativeEvent }) => (view.current.height = nativeEvent.layout.height),
+      onScroll: ({ nativeEvent }) => (view.current.top = nativeEvent.contentOffset.y),
+      onScrollBeginDrag: () => (view.current.draggedAt = Date.now()),
+    }),
+    [],
+  );
+  return { scroller, content, scrollProps, reveal };
+}
