@@ -5,7 +5,7 @@ export const htmlToText = compile({
   limits: { maxDepth: 100 },
   selectors: [
     { selector: 'a', options: { hideLinkHrefIfSameAsText: true } },
-    { selector: 'a[href^="mailto:"]', options: { ignoreHref: true } },
+    { selector: 'a[href^="mailto:"]', format: 'anchor', options: { ignoreHref: true } },
     ...['img', 'title', '[style*="display:none"]', '[style*="display: none"]'].map((selector) => ({
       selector,
       format: 'skip',

@@ -56,7 +56,7 @@ export function withoutQuotation(text: string): string {
     const length = [1, 2, 3].find((count) =>
       isAttribution(lines.slice(index, index + count), isQuotedFrom(index + count)),
     );
-    if (!length) kept.push(line === '-- ' ? line : line.trimEnd());
+    if (!length) kept.push(lines[index] ? line : '');
     else if (isQuotedFrom(index + length)) index += length - 1;
     else break;
   }

@@ -1,0 +1,1 @@
+export { linkDevMailbox as addSample } from '../../servers/mailbox/link';
