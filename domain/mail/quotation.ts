@@ -6,7 +6,7 @@ const LONGEST_ATTRIBUTION = 300;
 
 const QUOTED = /^\s{0,3}>/;
 const SEPARATOR =
-  /^[-_\s]*(original message|reply message|forwarded message|begin forwarded message|(message|mail|e-mail) (d['’]origine|original|transféré)|début du message (transféré|réexpédié)|(ursprüngliche|weitergeleitete) nachricht|original-?nachricht|anfang der weitergeleiteten nachricht)\s?[-_:]+$/i;
+  /^[-_*\s]*(original message|reply message|forwarded message|begin forwarded message|(message|mail|e-mail) (d['’]origine|original|transféré)|début du message (transféré|réexpédié)|(ursprüngliche|weitergeleitete|antwort) nachricht|original-?nachricht|anfang der weitergeleiteten nachricht)\s?[-_*:]+$/i;
 /** Outlook's apps put this link below the reply and above whatever it answers. */
 const OUTLOOK_FOOTER = /\bOutlook\b.{0,30}[<[]https:\/\/aka\.ms\/\w+[>\]]$/;
 const FROM_HEADER = /^\*?(from|de|von|van|da|expéditeur)\s?:/i;
@@ -22,13 +22,15 @@ const CLOCK_TIME = /\d:\d\d/;
 
 /** "On 7 January 2027, Jonas wrote:", in any language where a quotation follows. */
 function isAttribution(lines: string[], isAboveQuotation: boolean): boolean {
+  const [first = ''] = lines;
   const text = lines.join(' ');
   if (text.length > LONGEST_ATTRIBUTION || lines.includes('')) return false;
   const saysWrote = ENDS_WITH_WROTE.test(text) || WROTE_THEN_NAME.test(text);
-  if (saysWrote && OPENS_WITH_DATE.test(lines[0] ?? '') && DATE.test(text)) return true;
-  if (!isAboveQuotation || !/[:：]$/.test(text)) return false;
-  if (saysWrote && lines.length === 1) return true;
-  return DATE.test(lines[0] ?? '') && (ADDRESS.test(text) || CLOCK_TIME.test(text));
+  if (saysWrote && OPENS_WITH_DATE.test(first) && DATE.test(text)) return true;
+  if (!/[-:：>]$/.test(text)) return false;
+  if (saysWrote && lines.length === 1) return isAboveQuotation || ADDRESS.test(text);
+  const namesMail = DATE.test(text) && (ADDRESS.test(text) || CLOCK_TIME.test(text));
+  return isAboveQuotation && namesMail && (DATE.test(first) || WROTE_THEN_NAME.test(`${first}:`));
 }
 
 function startsEarlierMail([line = '', ...following]: string[]): boolean {
@@ -47,15 +49,22 @@ export function withoutQuotation(text: string): string {
   const lines = original.map((line) => line.trim());
   const isQuotedFrom = (index: number): boolean =>
     QUOTED.test(lines.slice(index, index + 4).find(Boolean) ?? '');
+  const spans = (start: number, end: number): boolean =>
+    isAttribution(lines.slice(start, end), isQuotedFrom(end));
+  // One that is whole without its first line must not take that line of the reply with it.
+  const attributionLength = (index: number): number | undefined =>
+    [1, 2, 3].find(
+      (count) =>
+        spans(index, index + count) &&
+        !lines.slice(index + 1, index + count).some((line) => OPENS_WITH_DATE.test(line)),
+    );
 
   const kept: string[] = [];
   for (let index = 0; index < lines.length; index++) {
     const line = original[index] ?? '';
     if (QUOTED.test(line)) continue;
     if (startsEarlierMail(lines.slice(index, index + 9))) break;
-    const length = [1, 2, 3].find((count) =>
-      isAttribution(lines.slice(index, index + count), isQuotedFrom(index + count)),
-    );
+    const length = attributionLength(index);
     if (!length) kept.push(lines[index] ? line : '');
     else if (isQuotedFrom(index + length)) index += length - 1;
     else break;

@@ -15,4 +15,75 @@ export const accounts = {
     providerDown: "The provider's sign-in is not working right now. Try again later.",
     tooMany: 'You can link up to {{most}} mailboxes. Disconnect one first.',
   },
+  title: 'Connected Accounts',
+  syncNow: 'Sync now',
+  needsConnection: 'Accounts can only be changed online.',
+  status: {
+    connected: 'Connected',
+    expired: 'Expired',
+    error: 'Error',
+  },
+  lastSync: 'Last sync: {{when}}',
+  progress: 'Reading your mail, newest first: {{percent}}%',
+  reconnect: 'Reconnect',
+  addMailbox: 'Connect a mailbox',
+  addMailboxDetail: 'Any provider with IMAP and SMTP',
+  addCalendar: 'Connect a calendar',
+  addCalendarDetail: 'CalDAV or an ICS address',
+  empty: {
+    title: 'Let Dayward fill itself',
+    message:
+      'With your mail and calendar, it knows who matters, what is waiting and what was promised.',
+  },
+  disconnect: {
+    action: 'Disconnect',
+    title: 'Disconnect this account?',
+    email:
+      'Dayward deletes its credentials for {{label}} and the mail it has synced. The mailbox itself, your contacts and your commitments stay.',
+    calendar:
+      'Dayward deletes its credentials for {{label}} and the meetings it has synced. The calendar itself and your notes stay.',
+  },
+  found: {
+    title: 'Found in your mail',
+    waiting_one: '{{count}} mail is waiting on you',
+    waiting_other: '{{count}} mails are waiting on you',
+    promises_one: '{{count}} promise to review',
+    promises_other: '{{count}} promises to review',
+    people_one: '{{count}} person to add as a contact',
+    people_other: '{{count}} people to add as contacts',
+  },
+  connect: {
+    title: 'Connect a mailbox',
+    address: 'Email address',
+    password: 'Mailbox password',
+    appPassword: 'App password',
+    appPasswordHint:
+      '{{name}} does not take your usual password here. Create an app password in its security settings.',
+    signInWith: 'Sign in with {{name}}',
+    noSignIn:
+      '{{name}} takes no password from other apps, and this Dayward server is not set up for its sign-in. Use another mailbox, or ask whoever runs the server.',
+    servers: 'Server settings',
+    filledIn: 'Filled in for {{name}}',
+    username: 'User name',
+    imap: 'Receiving (IMAP)',
+    smtp: 'Sending (SMTP)',
+    bothServers: 'Receiving and sending',
+    host: 'Server',
+    port: 'Port',
+    security: 'Encryption',
+    verdict: '{{server}}: {{verdict}}',
+    accepted: 'The login works.',
+    submit: 'Connect',
+    secretNote:
+      "Dayward's server keeps your credentials, encrypted, so that it can prepare your brief overnight.",
+    readingNote:
+      'It reads your Inbox and Sent folders, marks nothing as read, and sends only what you approve.',
+  },
+  invalid: {
+    address: "Enter the mailbox's full address.",
+    password: 'Enter the password.',
+    username: 'Enter the user name.',
+    host: "Enter the server's name.",
+    port: '1 to 65535',
+  },
 };

@@ -1,0 +1,1 @@
+export { ConnectMailboxScreen as default } from '@/screens/accounts/ConnectMailboxScreen';

@@ -1,0 +1,1 @@
+export { CorrespondentScreen as default } from '@/screens/correspondent/CorrespondentScreen';
