@@ -5,18 +5,17 @@ import type { UserScope } from '../records/user-scope';
 import { secretDocument } from './secrets';
 
 export const CLEAR_JOB = 'clearDisconnected';
+const SYNCED = ['messages', 'meetings', 'suggestions'] as const;
 const RECORDS_PER_ROUND = 1_600;
 
 function disconnected(user: UserScope): FirebaseFirestore.CollectionReference {
   return user.privateCollection('disconnectedAccounts');
 }
 
-async function removeSynced(
-  user: UserScope,
-  collection: 'messages' | 'meetings',
-  accountId: string,
-): Promise<void> {
-  const synced = user.collection(collection).where('accountId', '==', accountId);
+async function removeSynced(user: UserScope, collection: (typeof SYNCED)[number], accountId: string): Promise<void> {
+  const all = user.collection(collection).where('accountId', '==', accountId);
+  // A decided suggestion stays, or it would come back when the mailbox is linked again.
+  const synced = collection === 'suggestions' ? all.where('status', '==', 'open') : all;
   for (;;) {
     const { docs } = await synced.select().limit(RECORDS_PER_ROUND).get();
     await user.writeEach(docs, (transaction, { id }) => transaction.remove(collection, id));
@@ -24,11 +23,11 @@ async function removeSynced(
   }
 }
 
-/** Removes the mail and meetings of every account that has been disconnected. */
+/** Removes what was synced from every account that has been disconnected. */
 export async function clearDisconnected(user: UserScope): Promise<void> {
   for (const { id, ref } of (await disconnected(user).get()).docs) {
     if (!(await user.get('accounts', id))) {
-      await Promise.all([removeSynced(user, 'messages', id), removeSynced(user, 'meetings', id)]);
+      await Promise.all(SYNCED.map((collection) => removeSynced(user, collection, id)));
     }
     await user.transact(({ firestore }) => void firestore.delete(ref));
   }

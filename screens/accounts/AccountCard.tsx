@@ -42,7 +42,8 @@ export function AccountCard({ account, onDisconnect }: AccountCardProps): ReactE
             <Text size="caption" weight="semibold" tone={statusTones[status]}>
               {t(`accounts.status.${status}`)}
             </Text>
-            {lastSyncAt !== null && ` · ${t('accounts.lastSync', { when: format.ago(lastSyncAt, now) })}`}
+            {lastSyncAt !== null &&
+              ` · ${t('accounts.lastSync', { when: format.ago(lastSyncAt, now) })}`}
           </Text>
         </Column>
       </Row>

@@ -41,26 +41,49 @@ export function AccountsScreen(): ReactElement {
       header={
         <PageHeader title={t('accounts.title')}>
           {hasAccounts && (
-            <IconButton icon="refresh-cw" label={t('accounts.syncNow')} disabled={!online || isSyncing} onPress={syncMail} />
+            <IconButton
+              icon="refresh-cw"
+              label={t('accounts.syncNow')}
+              disabled={!online || isSyncing}
+              onPress={syncMail}
+            />
           )}
         </PageHeader>
       }
     >
       {accounts.map((account) => (
-        <AccountCard key={account.id} account={account} onDisconnect={({ id }) => setLeavingId(id)} />
+        <AccountCard
+          key={account.id}
+          account={account}
+          onDisconnect={({ id }) => setLeavingId(id)}
+        />
       ))}
       {hasAccounts && (
         <>
           <FoundInMail />
           <RowGroup label={t('common.add')}>
-            <LinkRow icon="mail" title={t('accounts.addMailbox')} detail={t('accounts.addMailboxDetail')} onPress={addMailbox} />
-            <LinkRow icon="calendar" title={t('accounts.addCalendar')} detail={t('accounts.addCalendarDetail')} onPress={addCalendar} />
+            <LinkRow
+              icon="mail"
+              title={t('accounts.addMailbox')}
+              detail={t('accounts.addMailboxDetail')}
+              onPress={addMailbox}
+            />
+            <LinkRow
+              icon="calendar"
+              title={t('accounts.addCalendar')}
+              detail={t('accounts.addCalendarDetail')}
+              onPress={addCalendar}
+            />
           </RowGroup>
         </>
       )}
       {!hasAccounts && !isReady && <Spinner />}
       {!hasAccounts && isReady && (
-        <EmptyState icon="link" title={t('accounts.empty.title')} message={t('accounts.empty.message')}>
+        <EmptyState
+          icon="link"
+          title={t('accounts.empty.title')}
+          message={t('accounts.empty.message')}
+        >
           <Button label={t('accounts.addMailbox')} onPress={addMailbox} />
           <Button kind="secondary" label={t('accounts.addCalendar')} onPress={addCalendar} />
         </EmptyState>

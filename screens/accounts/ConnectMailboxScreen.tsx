@@ -54,11 +54,21 @@ function MailboxLogin({ account }: { account: Account | undefined }): ReactEleme
 
   return (
     <Screen
-      header={<PageHeader leave="close" title={t(account ? 'accounts.reconnect' : 'accounts.connect.title')} />}
+      header={
+        <PageHeader
+          leave="close"
+          title={t(account ? 'accounts.reconnect' : 'accounts.connect.title')}
+        />
+      }
       offlineDetail={t('accounts.needsConnection')}
       footer={
         takesPassword && (
-          <Button label={t('accounts.connect.submit')} busy={isTryingPassword} disabled={disabled} onPress={submit} />
+          <Button
+            label={t('accounts.connect.submit')}
+            busy={isTryingPassword}
+            disabled={disabled}
+            onPress={submit}
+          />
         )
       }
     >
@@ -76,7 +86,11 @@ function MailboxLogin({ account }: { account: Account | undefined }): ReactEleme
           control={control}
           name="password"
           label={t(`accounts.connect.${provider?.password === 'app' ? 'appPassword' : 'password'}`)}
-          hint={provider?.password === 'app' ? t('accounts.connect.appPasswordHint', { name }) : undefined}
+          hint={
+            provider?.password === 'app'
+              ? t('accounts.connect.appPasswordHint', { name })
+              : undefined
+          }
           secureTextEntry
           onSubmitEditing={disabled ? undefined : submit}
           {...asTyped}
@@ -110,7 +124,12 @@ function MailboxLogin({ account }: { account: Account | undefined }): ReactEleme
       )}
       {takesPassword && hasAddress && (wantsServers || !provider) && (
         <>
-          <FormField control={control} name="username" label={t('accounts.connect.username')} {...asTyped} />
+          <FormField
+            control={control}
+            name="username"
+            label={t('accounts.connect.username')}
+            {...asTyped}
+          />
           <ServerFields form={form} name="imap" />
           <ServerFields form={form} name="smtp" />
         </>

@@ -6,9 +6,17 @@ import { useTrpc } from '@/hooks/use-runtime';
 import { useText } from '@/hooks/use-text';
 import type { Account } from '@/types/account';
 
-export function DisconnectSheet({ account, onClose }: { account: Account; onClose: () => void }): ReactElement {
+export function DisconnectSheet({
+  account,
+  onClose,
+}: {
+  account: Account;
+  onClose: () => void;
+}): ReactElement {
   const t = useText();
-  const disconnect = useMutation(useTrpc().accounts.disconnect.mutationOptions({ onSuccess: onClose }));
+  const disconnect = useMutation(
+    useTrpc().accounts.disconnect.mutationOptions({ onSuccess: onClose }),
+  );
   return (
     <ConfirmSheet
       title={t('accounts.disconnect.title')}

@@ -14,7 +14,10 @@ export function FoundInMail(): ReactElement | null {
   const t = useText();
   const people = useTable('contactProposals', countOpen);
   const promises = useTable('suggestions', countOpen);
-  const waiting = useTable('messages', ({ all }) => all.filter(({ state }) => state === 'waiting').length);
+  const waiting = useTable(
+    'messages',
+    ({ all }) => all.filter(({ state }) => state === 'waiting').length,
+  );
   const findings = (
     [
       { key: 'waiting', count: waiting, icon: 'inbox', href: '/correspondent?tab=waiting' },
@@ -26,7 +29,12 @@ export function FoundInMail(): ReactElement | null {
   return (
     <RowGroup label={t('accounts.found.title')}>
       {findings.map(({ key, count, icon, href }) => (
-        <LinkRow key={key} icon={icon} title={t(`accounts.found.${key}`, { count })} onPress={() => router.navigate(href)} />
+        <LinkRow
+          key={key}
+          icon={icon}
+          title={t(`accounts.found.${key}`, { count })}
+          onPress={() => router.navigate(href)}
+        />
       ))}
     </RowGroup>
   );

@@ -12,7 +12,13 @@ import type { MailboxForm } from './mailbox-form';
 
 const usualPorts = { imap: { tls: '993', starttls: '143' }, smtp: { tls: '465', starttls: '587' } };
 
-export function ServerFields({ form, name }: { form: MailboxForm; name: 'imap' | 'smtp' }): ReactElement {
+export function ServerFields({
+  form,
+  name,
+}: {
+  form: MailboxForm;
+  name: 'imap' | 'smtp';
+}): ReactElement {
   const t = useText();
   const { control, getValues, setValue } = form;
   const security = useWatch({ control, name: `${name}.security` });
@@ -38,12 +44,23 @@ export function ServerFields({ form, name }: { form: MailboxForm; name: 'imap' |
           />
         </Column>
         <View style={styles.port}>
-          <FormField control={control} name={`${name}.port`} label={t('accounts.connect.port')} inputMode="numeric" maxLength={5} />
+          <FormField
+            control={control}
+            name={`${name}.port`}
+            label={t('accounts.connect.port')}
+            inputMode="numeric"
+            maxLength={5}
+          />
         </View>
       </Row>
       <ChipRow role="radiogroup" aria-label={t('accounts.connect.security')}>
         {(['tls', 'starttls'] as const).map((option) => (
-          <Chip key={option} label={option.toUpperCase()} selected={option === security} onPress={() => choose(option)} />
+          <Chip
+            key={option}
+            label={option.toUpperCase()}
+            selected={option === security}
+            onPress={() => choose(option)}
+          />
         ))}
       </ChipRow>
     </Column>

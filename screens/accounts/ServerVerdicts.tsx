@@ -15,7 +15,11 @@ export function ServerVerdicts({ refusals }: { refusals: Refusals }): ReactEleme
       {(agree ? (['imap'] as const) : (['imap', 'smtp'] as const)).map((name) => {
         const refusal = refusals[name];
         return (
-          <Notice key={name} tone={refusal ? 'danger' : 'success'} icon={refusal ? 'alert-circle' : 'check-circle'}>
+          <Notice
+            key={name}
+            tone={refusal ? 'danger' : 'success'}
+            icon={refusal ? 'alert-circle' : 'check-circle'}
+          >
             {t('accounts.connect.verdict', {
               server: t(`accounts.connect.${agree ? 'bothServers' : name}`),
               verdict: t(refusal?.code ?? 'accounts.connect.accepted', refusal?.params),

@@ -6,7 +6,11 @@ import { Text } from '@/components/Text';
 import { useText } from '@/hooks/use-text';
 import type { Account } from '@/types/account';
 
-export function SyncProgress({ account: { status, progress } }: { account: Account }): ReactElement | null {
+export function SyncProgress({
+  account: { status, progress },
+}: {
+  account: Account;
+}): ReactElement | null {
   const t = useText();
   if (status !== 'connected' || progress === null) return null;
   const label = t('accounts.progress', { percent: Math.floor(progress * 100) });

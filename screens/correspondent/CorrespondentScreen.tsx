@@ -57,8 +57,13 @@ function MailTabs({ mailboxes }: { mailboxes: Account[] }): ReactElement {
         keyExtractor={idOf}
         ListHeaderComponent={<MailboxNotices mailboxes={mailboxes} />}
         ListEmptyComponent={
-          isReady && !mailboxes.some(({ status, progress }) => status === 'connected' && progress === 0) ? (
-            <EmptyState icon={emptyIcons[tab]} title={t(`mail.empty.${tab}.title`)} message={t(`mail.empty.${tab}.message`)} />
+          isReady &&
+          !mailboxes.some(({ status, progress }) => status === 'connected' && progress === 0) ? (
+            <EmptyState
+              icon={emptyIcons[tab]}
+              title={t(`mail.empty.${tab}.title`)}
+              message={t(`mail.empty.${tab}.message`)}
+            />
           ) : (
             <Spinner />
           )
@@ -81,7 +86,12 @@ export function CorrespondentScreen(): ReactElement {
       header={
         <PageHeader title={t('mail.title')}>
           {isLinked && (
-            <IconButton icon="refresh-cw" label={t('mail.check')} disabled={!online || isSyncing} onPress={syncMail} />
+            <IconButton
+              icon="refresh-cw"
+              label={t('mail.check')}
+              disabled={!online || isSyncing}
+              onPress={syncMail}
+            />
           )}
         </PageHeader>
       }
@@ -89,12 +99,21 @@ export function CorrespondentScreen(): ReactElement {
       {isLinked && <MailTabs mailboxes={mailboxes} />}
       {!isLinked && !isReady && <Spinner />}
       {!isLinked && isReady && (
-        <EmptyState icon="mail" title={t('mail.unlinked.title')} message={t('mail.unlinked.message')}>
-          <Button label={t('accounts.addMailbox')} onPress={() => router.push('/connect-mailbox')} />
+        <EmptyState
+          icon="mail"
+          title={t('mail.unlinked.title')}
+          message={t('mail.unlinked.message')}
+        >
+          <Button
+            label={t('accounts.addMailbox')}
+            onPress={() => router.push('/connect-mailbox')}
+          />
         </EmptyState>
       )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ tabs: { paddingHorizontal: space.md, paddingBottom: space.md } });
+const styles = StyleSheet.create({
+  tabs: { paddingHorizontal: space.md, paddingBottom: space.md },
+});

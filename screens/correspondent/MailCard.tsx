@@ -55,7 +55,13 @@ function MailContent({ message }: { message: Message }): ReactElement {
   );
 }
 
-export function MailCard({ message, isMain }: { message: Message; isMain?: boolean }): ReactElement {
+export function MailCard({
+  message,
+  isMain,
+}: {
+  message: Message;
+  isMain?: boolean;
+}): ReactElement {
   const t = useText();
   const format = useFormat();
   const now = useNow();
@@ -65,7 +71,11 @@ export function MailCard({ message, isMain }: { message: Message; isMain?: boole
   const when = `${format.day(message.receivedAt, now)} · ${format.time(message.receivedAt)}`;
   return (
     <Card highlighted={isMain}>
-      <Touchable label={`${sender}, ${when}`} aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)}>
+      <Touchable
+        label={`${sender}, ${when}`}
+        aria-expanded={isOpen}
+        onPress={() => setIsOpen(!isOpen)}
+      >
         <Row gap="md">
           <Avatar name={name} />
           <Column grow>

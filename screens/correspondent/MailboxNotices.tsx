@@ -13,7 +13,9 @@ import { SyncProgress } from '../accounts/SyncProgress';
 /** Says why the list may be incomplete. */
 export function MailboxNotices({ mailboxes }: { mailboxes: Account[] }): ReactElement | null {
   const t = useText();
-  const behind = mailboxes.filter(({ status, progress }) => status !== 'connected' || progress !== null);
+  const behind = mailboxes.filter(
+    ({ status, progress }) => status !== 'connected' || progress !== null,
+  );
   if (behind.length === 0) return null;
   return (
     <Column gap="sm" style={styles.notices}>
@@ -22,7 +24,13 @@ export function MailboxNotices({ mailboxes }: { mailboxes: Account[] }): ReactEl
           <SyncProgress key={account.id} account={account} />
         ) : (
           <RowGroup key={account.id}>
-            <LinkRow icon="alert-triangle" tone="danger" title={t('mail.notSyncing')} detail={account.label} onPress={() => router.navigate('/accounts')} />
+            <LinkRow
+              icon="alert-triangle"
+              tone="danger"
+              title={t('mail.notSyncing')}
+              detail={account.label}
+              onPress={() => router.navigate('/accounts')}
+            />
           </RowGroup>
         ),
       )}

@@ -30,7 +30,9 @@ function WaitingActions({ message, sender }: { message: Message; sender: string 
         emphasis
         label={t('mail.draftReply')}
         spokenLabel={`${t('mail.draftReply')}, ${sender}`}
-        onPress={() => prepareDraft({ reason: 'reply', source: { collection: 'messages', id: message.id } })}
+        onPress={() =>
+          prepareDraft({ reason: 'reply', source: { collection: 'messages', id: message.id } })
+        }
       />
       <Chip
         label={t('mail.markHandled')}
@@ -41,7 +43,11 @@ function WaitingActions({ message, sender }: { message: Message; sender: string 
   );
 }
 
-export const MessageRow = memo(function MessageRow({ message }: { message: Message }): ReactElement {
+export const MessageRow = memo(function MessageRow({
+  message,
+}: {
+  message: Message;
+}): ReactElement {
   const t = useText();
   const when = useFormat().ago(message.receivedAt, useNow());
   const sender = message.fromName || message.fromEmail || t('mail.unknownSender');

@@ -40,7 +40,11 @@ function StateActions({ message }: { message: Message }): ReactElement {
       {reason && <StateReason reason={reason} />}
       <ChipRow>
         {state !== 'handled' && (
-          <Chip icon="check" label={t('mail.markHandled')} onPress={() => move(message, 'handled')} />
+          <Chip
+            icon="check"
+            label={t('mail.markHandled')}
+            onPress={() => move(message, 'handled')}
+          />
         )}
         {state !== 'waiting' && (
           <Chip
@@ -66,7 +70,11 @@ function MessageWithThread({ message }: { message: Message }): ReactElement {
     <Screen
       header={
         <PageHeader title={t('mail.message')}>
-          <IconButton icon="message-circle" label={t('mail.askKeeper')} onPress={() => router.push(chatHref('keeper', source))} />
+          <IconButton
+            icon="message-circle"
+            label={t('mail.askKeeper')}
+            onPress={() => router.push(chatHref('keeper', source))}
+          />
         </PageHeader>
       }
       footer={

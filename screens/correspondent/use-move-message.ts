@@ -14,7 +14,10 @@ export function useMoveMessage(): (message: Message, to: 'waiting' | 'handled') 
       records.update('messages', id, { state: to, stateReason: 'byUser' });
       confirmByTouch();
       const undo = (): void => records.update('messages', id, { state, stateReason });
-      showToast({ message: t(`mail.moved.${to}`), action: { label: t('common.undo'), onPress: undo } });
+      showToast({
+        message: t(`mail.moved.${to}`),
+        action: { label: t('common.undo'), onPress: undo },
+      });
     },
     [records, t],
   );

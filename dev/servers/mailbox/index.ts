@@ -36,7 +36,8 @@ async function openSampleMailbox(host: MailHost, address: string): Promise<void>
   const mails = await sampleMail(address, Date.now());
   if (hasMailbox(host, address)) return;
   addMailbox(host, address, devMailbox.password);
-  for (const { folder, ...mail } of mails) host.kit.control.account(address).addMessage(folder, mail);
+  for (const { folder, ...mail } of mails)
+    host.kit.control.account(address).addMessage(folder, mail);
 }
 
 export const mailboxServer: LoopbackServer = {

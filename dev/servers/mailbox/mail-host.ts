@@ -39,10 +39,9 @@ export async function startMailHost({
     ...imap,
   });
 
-  async function accepts(login: SMTPServerAuthentication & { accessToken?: string }): Promise<boolean> {
-    const { username = '', password = '', accessToken } = login;
+  async function accepts({ username = '', password, accessToken }: SMTPServerAuthentication): Promise<boolean> {
     if (accessToken) return 'user' in kit.checkAccessToken(accessToken, username);
-    return acceptsPassword(username, password);
+    return acceptsPassword(username, password ?? '');
   }
   const smtp = new SMTPServer({
     ...loopbackCertificate(),
@@ -51,7 +50,8 @@ export async function startMailHost({
     closeTimeout: 100,
     onAuth(login, _session, done) {
       accepts(login).then(
-        (accepted) => (accepted ? done(null, { user: login.username }) : done(new Error('Refused'))),
+        (accepted) =>
+          accepted ? done(null, { user: login.username }) : done(new Error('Refused')),
         done,
       );
     },

@@ -20,10 +20,12 @@ function quoted(text: string, author: { name: string; address: string }, at: Dat
 function composeThread(thread: SampleThread, address: string, now: number): Promise<SampleMail>[] {
   const owner = { name: testLogin.name, address };
   const other = { name: thread.with.name, address: thread.with.email };
-  const ids = thread.mails.map((_mail, index) => `<${derivedId(thread.subject, index)}@example.org>`);
+  const ids = thread.mails.map(
+    (_mail, index) => `<${derivedId(thread.subject, index)}@example.org>`,
+  );
   let quotation = '';
 
-  return thread.mails.map(async ([direction, daysAgo, text, more], index) => {
+  return thread.mails.map(async ([direction, daysAgo, text, more], index): Promise<SampleMail> => {
     const [from, to] = direction === 'in' ? [other, owner] : [owner, other];
     const date = new Date(now - daysAgo * DAY);
     const composer = new MailComposer({
@@ -45,6 +47,8 @@ function composeThread(thread: SampleThread, address: string, now: number): Prom
 
 /** Oldest first. The Message-IDs never change, so a restart adds nothing to a synced account. */
 export async function sampleMail(address: string, now: number): Promise<SampleMail[]> {
-  const mails = await Promise.all(sampleThreads.flatMap((thread) => composeThread(thread, address, now)));
+  const mails = await Promise.all(
+    sampleThreads.flatMap((thread) => composeThread(thread, address, now)),
+  );
   return mails.sort((one, other) => one.internaldate.getTime() - other.internaldate.getTime());
 }
