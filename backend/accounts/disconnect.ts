@@ -6,7 +6,7 @@ import { secretDocument } from './secrets';
 
 export const CLEAR_JOB = 'clearDisconnected';
 const SYNCED = ['messages', 'meetings', 'suggestions'] as const;
-const RECORDS_PER_ROUND = 1_600;
+const RECORDS_PER_ROUND = 400;
 
 function disconnected(user: UserScope): FirebaseFirestore.CollectionReference {
   return user.privateCollection('disconnectedAccounts');
@@ -18,17 +18,20 @@ async function removeSynced(user: UserScope, collection: (typeof SYNCED)[number]
   const synced = collection === 'suggestions' ? all.where('status', '==', 'open') : all;
   for (;;) {
     const { docs } = await synced.select().limit(RECORDS_PER_ROUND).get();
-    await user.writeEach(docs, (transaction, { id }) => transaction.remove(collection, id));
-    if (docs.length < RECORDS_PER_ROUND) return;
+    if (docs.length === 0) return;
+    const isLinkedAgain = await user.transact(async (transaction) => {
+      if (await transaction.get('accounts', accountId)) return true;
+      for (const { id } of docs) transaction.remove(collection, id);
+      return false;
+    });
+    if (isLinkedAgain) return;
   }
 }
 
 /** Removes what was synced from every account that has been disconnected. */
 export async function clearDisconnected(user: UserScope): Promise<void> {
   for (const { id, ref } of (await disconnected(user).get()).docs) {
-    if (!(await user.get('accounts', id))) {
       await Promise.all(SYNCED.map((collection) => removeSynced(user, collection, id)));
-    }
     await user.transact(({ firestore }) => void firestore.delete(ref));
   }
 }

@@ -27,6 +27,13 @@ function numberingOf({ host }: OpenMailbox, { path, uidValidity }: MailboxObject
   return `${host} ${path} ${uidValidity}`;
 }
 
+/** Not every server announces it. */
+async function nextUidOf(imap: ImapFlow, { uidNext, exists }: MailboxObject): Promise<number> {
+  if (uidNext) return uidNext;
+  const last = exists > 0 && (await imap.fetchOne('*', { uid: true }));
+  return last ? last.uid + 1 : 1;
+}
+
 /** One folder's way from its stored cursor to the present, a page at a time and newest first. */
 export class FolderSync {
   /** Ascending. */
@@ -47,7 +54,7 @@ export class FolderSync {
     stored: FolderCursor | undefined,
   ): Promise<FolderSync> {
     const opened = await mailbox.imap.mailboxOpen(path, { readOnly: true });
-    const cursor = caughtUp(stored, numberingOf(mailbox, opened), opened.uidNext);
+    const cursor = caughtUp(stored, numberingOf(mailbox, opened), await nextUidOf(mailbox.imap, opened));
     const sync = new FolderSync(mailbox, folder, path, cursor);
     await sync.noticeHandledElsewhere();
     await sync.findPending();
@@ -83,7 +90,9 @@ export class FolderSync {
 
     const open = new Set(stored.filter(({ state }) => state !== 'handled').map(({ id }) => id));
     const watched = { ...this.cursor.watched };
-    for (const { uid, record } of fetched) if (open.has(record.id)) watched[uid] = record.id;
+    for (const { uid, record } of fetched) {
+ if (record.state !== 'handled' && open.has(record.id)) watched[uid] = record.id;
+}
     this.advance(recent.length + older.length, Object.entries(watched).slice(-MOST_WATCHED));
     return stored;
   }

@@ -1,0 +1,32 @@
+import { expect, test } from 'vitest';
+
+import { withoutQuotation } from './quotation';
+
+test.each([
+  'On Mon, 4 Jan 2027 at 09:12, Jonas <jonas@example.org> wrote:\n> Old',
+  'On Mon, 4 Jan 2027 at 09:12, Jonas Weber <\njonas@example.org> wrote:\n\nOld',
+  'Le lun. 4 janv. 2027 à 09:12, Amira <amira@example.org> a\nécrit :\n\n> Ancien',
+  'Am 04.01.2027 um 09:12 schrieb Jonas Weber:\n> Alt',
+  'Jonas Weber <jonas@example.org> schrieb am Mo., 4.\nJan. 2027 um 09:12 Uhr:\n\n> Alt',
+  '04.01.2027 09:12 пользователь Ivan <ivan@example.org> написал:\n> Old',
+  '________________________________\nFrom: Jonas Weber\nSent: Monday\nTo: Claire\nSubject: Grid\n\nOld',
+  'De : Amira\nEnvoyé : lundi 4 janvier\nÀ : Claire\nObjet : Budget\n\nAncien',
+  '-----Ursprüngliche Nachricht-----\nAlt',
+  '---------- Forwarded message ---------\nOld',
+])('leaves out %j', (quotation) => {
+  const reply = 'The 2027 plan follows at 10:30.';
+  expect(withoutQuotation(`${reply}\n\n${quotation}`)).toBe(reply);
+  expect(withoutQuotation(`${reply}\n${quotation}`.replace(/\n/g, '\r\n'))).toBe(reply);
+});
+
+test('keeps answers between quoted lines', () => {
+  expect(withoutQuotation('Jonas wrote:\n> When?\nMonday.\n\n> Where?\nBern.')).toBe('Monday.\n\nBern.');
+});
+
+test.each([
+  'On Monday the board wrote:\nsell it.',
+  'Your trip\nFrom: Geneva\nTo: Lisbon\n\nHave a good flight.',
+  "Thanks.\n\nBest regards,\nMarc\n\nP.S. I'll call you on Friday.",
+])('keeps all of %j', (text) => {
+  expect(withoutQuotation(text)).toBe(text);
+});

@@ -1,0 +1,21 @@
+import { expect, test } from 'vitest';
+
+import { asksForAnswer } from './triage';
+
+test.each([
+  ['Does Friday suit you?', true],
+  ['Please send me the figures.', true],
+  ['Let me\nknow by Friday.', true],
+  ['Merci de me confirmer la date.', true],
+  ['Bitte schicken Sie mir den Vertrag.', true],
+  ['Please find the report attached. Let me know if you have any questions.', false],
+  ['It is at https://example.org/report?year=2027', false],
+  ['Signed.\n\n-- \nMust you print this?', false],
+  ['Der Vertrag ist unterschrieben.', false],
+])('%j asks for an answer: %s', (text, asks) => {
+  expect(asksForAnswer({ subject: 'Re: Is it signed?', text })).toBe(asks);
+});
+
+test('a question may be in the subject alone', () => {
+  expect(asksForAnswer({ subject: 'Lunch on Friday?', text: '' })).toBe(true);
+});
