@@ -19,9 +19,9 @@ interface Envelope {
   header: (name: (typeof automaticHeaders)[number]) => string;
 }
 
-const MAIL_SYSTEM = /^(mailer-daemon|mail-daemon|postmaster)(@|$)/;
+const MAIL_SYSTEM = /^(mailer-daemon|mail-daemon|postmaster)\b/;
 const NO_REPLY =
-  /(^|[-_.+])(no[-_.]?reply|do[-_.]?not[-_.]?reply|ne[-_.]?pas[-_.]?repondre|keine[-_.]?antwort|notifications?)([-_.+][^@]*)?@/;
+  /(^|[-_.+])(no[-_.]?reply|do[-_.]?not[-_.]?reply|ne[-_.]?pas[-_.]?repondre|keine[-_.]?antwort|notifications?)([-_.+][^@]{0,64})?@/;
 const AUTO_REPLY_SUBJECT =
   /^(auto(matic)?[- ]?(reply|response?)|out of (the )?office( auto-?reply)?|réponse automatique|automatische antwort|abwesenheitsnotiz)\s*:/i;
 

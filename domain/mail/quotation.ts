@@ -22,15 +22,17 @@ const CLOCK_TIME = /\d:\d\d/;
 
 /** "On 7 January 2027, Jonas wrote:", in any language where a quotation follows. */
 function isAttribution(lines: string[], isAboveQuotation: boolean): boolean {
-  const [first = ''] = lines;
+  const [first = '', ...wrapped] = lines;
   const text = lines.join(' ');
   if (text.length > LONGEST_ATTRIBUTION || lines.includes('')) return false;
   const saysWrote = ENDS_WITH_WROTE.test(text) || WROTE_THEN_NAME.test(text);
-  if (saysWrote && OPENS_WITH_DATE.test(first) && DATE.test(text)) return true;
+  if (saysWrote && OPENS_WITH_DATE.test(first) && DATE.test(text))
+    return !wrapped.some((line) => OPENS_WITH_DATE.test(line));
   if (!/[-:：>]$/.test(text)) return false;
-  if (saysWrote && lines.length === 1) return isAboveQuotation || ADDRESS.test(text);
-  const namesMail = DATE.test(text) && (ADDRESS.test(text) || CLOCK_TIME.test(text));
-  return isAboveQuotation && namesMail && (DATE.test(first) || WROTE_THEN_NAME.test(`${first}:`));
+  if (saysWrote && wrapped.length === 0) return isAboveQuotation || ADDRESS.test(text);
+  if (!isAboveQuotation || !DATE.test(text) || !(ADDRESS.test(text) || CLOCK_TIME.test(text))) return false;
+  // One that is whole without its first line must not take that line of the reply with it.
+  return WROTE_THEN_NAME.test(`${first}:`) || (DATE.test(first) && !isAttribution(wrapped, true));
 }
 
 function startsEarlierMail([line = '', ...following]: string[]): boolean {
@@ -49,22 +51,13 @@ export function withoutQuotation(text: string): string {
   const lines = original.map((line) => line.trim());
   const isQuotedFrom = (index: number): boolean =>
     QUOTED.test(lines.slice(index, index + 4).find(Boolean) ?? '');
-  const spans = (start: number, end: number): boolean =>
-    isAttribution(lines.slice(start, end), isQuotedFrom(end));
-  // One that is whole without its first line must not take that line of the reply with it.
-  const attributionLength = (index: number): number | undefined =>
-    [1, 2, 3].find(
-      (count) =>
-        spans(index, index + count) &&
-        !lines.slice(index + 1, index + count).some((line) => OPENS_WITH_DATE.test(line)),
-    );
 
   const kept: string[] = [];
   for (let index = 0; index < lines.length; index++) {
     const line = original[index] ?? '';
     if (QUOTED.test(line)) continue;
     if (startsEarlierMail(lines.slice(index, index + 9))) break;
-    const length = attributionLength(index);
+    const length = [1, 2, 3].find((count) => isAttribution(lines.slice(index, index + count), isQuotedFrom(index + count)));
     if (!length) kept.push(lines[index] ? line : '');
     else if (isQuotedFrom(index + length)) index += length - 1;
     else break;

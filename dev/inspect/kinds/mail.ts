@@ -1,10 +1,11 @@
 import { parseMail } from '@/backend/mailbox/parse-mail';
 
-/** A file that does not open with a header, or with an mbox's first line, is a body on its own. */
-const OPENS_WITH_HEADER = /^\uFEFF?(From \S+ |[\w-]+:)/;
+/** A file whose first paragraph has none of these is a body on its own. */
+const USUAL_HEADER = /^(from|to|subject|date|received|message-id|content-type):/im;
 
 export async function inspect(bytes: Buffer): Promise<unknown> {
-  const hasHeaders = OPENS_WITH_HEADER.test(bytes.toString('utf8', 0, 200));
+  const [firstParagraph = ''] = bytes.toString('utf8', 0, 10_000).split(/\n\r?\n/);
+  const hasHeaders = USUAL_HEADER.test(firstParagraph);
   const mail = await parseMail(hasHeaders ? bytes : Buffer.concat([Buffer.from('\r\n'), bytes]));
   return {
     fromEmail: mail.from?.email ?? null,
