@@ -12,7 +12,11 @@ function disconnected(user: UserScope): FirebaseFirestore.CollectionReference {
   return user.privateCollection('disconnectedAccounts');
 }
 
-async function removeSynced(user: UserScope, collection: (typeof SYNCED)[number], accountId: string): Promise<void> {
+async function removeSynced(
+  user: UserScope,
+  collection: (typeof SYNCED)[number],
+  accountId: string,
+): Promise<void> {
   const all = user.collection(collection).where('accountId', '==', accountId);
   // A decided suggestion stays, or it would come back when the mailbox is linked again.
   const synced = collection === 'suggestions' ? all.where('status', '==', 'open') : all;
@@ -31,7 +35,7 @@ async function removeSynced(user: UserScope, collection: (typeof SYNCED)[number]
 /** Removes what was synced from every account that has been disconnected. */
 export async function clearDisconnected(user: UserScope): Promise<void> {
   for (const { id, ref } of (await disconnected(user).get()).docs) {
-      await Promise.all(SYNCED.map((collection) => removeSynced(user, collection, id)));
+    await Promise.all(SYNCED.map((collection) => removeSynced(user, collection, id)));
     await user.transact(({ firestore }) => void firestore.delete(ref));
   }
 }

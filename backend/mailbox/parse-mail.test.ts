@@ -15,12 +15,18 @@ test('HTML becomes text, without images, scripts, hidden text or quotation', asy
 });
 
 test('reads the character set that the message names', async () => {
-  const { text } = await parse('Content-Type: text/plain; charset=windows-1252', '5 \x80, d\x92accord', 'latin1');
+  const { text } = await parse(
+    'Content-Type: text/plain; charset=windows-1252',
+    '5 \x80, d\x92accord',
+    'latin1',
+  );
   expect(text).toBe('5 €, d’accord');
 });
 
 test('a subject is one line, whatever is encoded in it', async () => {
-  expect((await parse('Subject: =?utf-8?Q?Gr=C3=BC=C3=9Fe=0D=0ABcc:_x?=')).subject).toBe('Grüße Bcc: x');
+  expect((await parse('Subject: =?utf-8?Q?Gr=C3=BC=C3=9Fe=0D=0ABcc:_x?=')).subject).toBe(
+    'Grüße Bcc: x',
+  );
 });
 
 test.each([

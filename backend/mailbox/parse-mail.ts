@@ -87,6 +87,10 @@ export async function parseMail(source: Buffer): Promise<Mail> {
     attachmentNames: parsed.attachments.flatMap(({ filename, related }) =>
       filename && !related ? [filename] : [],
     ),
-    automatic: automaticKindOf({ fromEmail: from?.email ?? header('from').toLowerCase(), subject, header }),
+    automatic: automaticKindOf({
+      fromEmail: from?.email ?? header('from').toLowerCase(),
+      subject,
+      header,
+    }),
   };
 }

@@ -10,5 +10,7 @@ test.each([
   [{ replyTo: 'dr@clinic.example' }, false],
   [{ to: ['dr@otherclinic.example'] }, true],
 ])('with a private domain, %j may reach the model: %s', (addresses, may) => {
-  expect(mayReachModel({ ...message, ...addresses }, { privateDomains: ['@Clinic.example'] })).toBe(may);
+  expect(mayReachModel({ ...message, ...addresses }, { privateDomains: ['@Clinic.example'] })).toBe(
+    may,
+  );
 });

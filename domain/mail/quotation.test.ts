@@ -20,7 +20,9 @@ test.each([
 });
 
 test('keeps answers between quoted lines', () => {
-  expect(withoutQuotation('Jonas wrote:\n> When?\nMonday.\n\n> Where?\nBern.')).toBe('Monday.\n\nBern.');
+  expect(withoutQuotation('Jonas wrote:\n> When?\nMonday.\n\n> Where?\nBern.')).toBe(
+    'Monday.\n\nBern.',
+  );
 });
 
 test.each([

@@ -30,7 +30,8 @@ function isAttribution(lines: string[], isAboveQuotation: boolean): boolean {
     return !wrapped.some((line) => OPENS_WITH_DATE.test(line));
   if (!/[-:：>]$/.test(text)) return false;
   if (saysWrote && wrapped.length === 0) return isAboveQuotation || ADDRESS.test(text);
-  if (!isAboveQuotation || !DATE.test(text) || !(ADDRESS.test(text) || CLOCK_TIME.test(text))) return false;
+  if (!isAboveQuotation || !DATE.test(text) || !(ADDRESS.test(text) || CLOCK_TIME.test(text)))
+    return false;
   // One that is whole without its first line must not take that line of the reply with it.
   return WROTE_THEN_NAME.test(`${first}:`) || (DATE.test(first) && !isAttribution(wrapped, true));
 }
@@ -57,7 +58,9 @@ export function withoutQuotation(text: string): string {
     const line = original[index] ?? '';
     if (QUOTED.test(line)) continue;
     if (startsEarlierMail(lines.slice(index, index + 9))) break;
-    const length = [1, 2, 3].find((count) => isAttribution(lines.slice(index, index + count), isQuotedFrom(index + count)));
+    const length = [1, 2, 3].find((count) =>
+      isAttribution(lines.slice(index, index + count), isQuotedFrom(index + count)),
+    );
     if (!length) kept.push(lines[index] ? line : '');
     else if (isQuotedFrom(index + length)) index += length - 1;
     else break;

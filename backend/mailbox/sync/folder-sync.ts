@@ -54,7 +54,11 @@ export class FolderSync {
     stored: FolderCursor | undefined,
   ): Promise<FolderSync> {
     const opened = await mailbox.imap.mailboxOpen(path, { readOnly: true });
-    const cursor = caughtUp(stored, numberingOf(mailbox, opened), await nextUidOf(mailbox.imap, opened));
+    const cursor = caughtUp(
+      stored,
+      numberingOf(mailbox, opened),
+      await nextUidOf(mailbox.imap, opened),
+    );
     const sync = new FolderSync(mailbox, folder, path, cursor);
     await sync.noticeHandledElsewhere();
     await sync.findPending();
@@ -91,8 +95,8 @@ export class FolderSync {
     const open = new Set(stored.filter(({ state }) => state !== 'handled').map(({ id }) => id));
     const watched = { ...this.cursor.watched };
     for (const { uid, record } of fetched) {
- if (record.state !== 'handled' && open.has(record.id)) watched[uid] = record.id;
-}
+      if (record.state !== 'handled' && open.has(record.id)) watched[uid] = record.id;
+    }
     this.advance(recent.length + older.length, Object.entries(watched).slice(-MOST_WATCHED));
     return stored;
   }

@@ -39,7 +39,11 @@ export async function startMailHost({
     ...imap,
   });
 
-  async function accepts({ username = '', password, accessToken }: SMTPServerAuthentication): Promise<boolean> {
+  async function accepts({
+    username = '',
+    password,
+    accessToken,
+  }: SMTPServerAuthentication): Promise<boolean> {
     if (accessToken) return 'user' in kit.checkAccessToken(accessToken, username);
     return acceptsPassword(username, password ?? '');
   }

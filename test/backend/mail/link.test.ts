@@ -18,7 +18,9 @@ test('a linked mailbox keeps its password only encrypted', async () => {
 
 test('a wrong password is named, and nothing is saved', async () => {
   const { api, mailbox, account } = await withMailbox();
-  expect(await api.mailbox.link({ ...mailbox.login, password: 'wrong' })).toEqual(both('accounts.errors.wrongPassword'));
+  expect(await api.mailbox.link({ ...mailbox.login, password: 'wrong' })).toEqual(
+    both('accounts.errors.wrongPassword'),
+  );
   expect(await account()).toBeUndefined();
 });
 
@@ -27,40 +29,62 @@ test('IMAP and SMTP are judged separately', async () => {
   const stopped = await startMailCatcher();
   await stopped.stop();
   const { login } = mailbox;
-  expect(await api.mailbox.link({ ...login, smtp: { ...login.smtp, port: stopped.port } })).toEqual({
-    accountId: null,
-    imap: null,
-    smtp: { code: 'errors.dial.unreachable' },
-  });
+  expect(await api.mailbox.link({ ...login, smtp: { ...login.smtp, port: stopped.port } })).toEqual(
+    {
+      accountId: null,
+      imap: null,
+      smtp: { code: 'errors.dial.unreachable' },
+    },
+  );
 
   mailbox.kit.script.add({
     on: 'command',
     command: ['LOGIN', 'AUTHENTICATE PLAIN'],
     send: '$TAG NO [ALERT] Application-specific password required\r\n',
   });
-  expect(await api.mailbox.link(login)).toMatchObject({ imap: { code: 'accounts.errors.appPassword' }, smtp: null });
+  expect(await api.mailbox.link(login)).toMatchObject({
+    imap: { code: 'accounts.errors.appPassword' },
+    smtp: null,
+  });
 });
 
 test('a certificate must be trusted, and made out to the name that the user gave', async () => {
   const { api, mailbox, server } = await withMailbox();
   const { login } = mailbox;
-  server.addresses = { ...server.addresses, resolve: async () => [{ address: '127.0.0.1', family: 4 }] };
+  server.addresses = {
+    ...server.addresses,
+    resolve: async () => [{ address: '127.0.0.1', family: 4 }],
+  };
   const host = 'mail.example.com';
-  expect(await api.mailbox.link({ ...login, imap: { ...login.imap, host }, smtp: { ...login.smtp, host } })).toEqual(both('errors.dial.certificate'));
+  expect(
+    await api.mailbox.link({
+      ...login,
+      imap: { ...login.imap, host },
+      smtp: { ...login.smtp, host },
+    }),
+  ).toEqual(both('errors.dial.certificate'));
 
   server.addresses.certificateAuthorities = undefined;
   expect(await api.mailbox.link(login)).toEqual(both('errors.dial.certificate'));
 });
 
-test.each(['tls', 'starttls'])('a server without TLS never gets the password (%s)', async (security) => {
-  const { api, mailbox } = await withMailbox({ secureConnection: false, journal: true });
-  const plain = await startMailCatcher();
-  onTestFinished(plain.stop);
-  const { login } = mailbox;
-  const servers = { imap: { ...login.imap, security }, smtp: { ...login.smtp, port: plain.port, security } };
-  expect(await api.mailbox.link({ ...login, ...servers })).toEqual(both('accounts.errors.tlsRequired'));
-  expect(JSON.stringify(mailbox.kit.control.journal())).not.toMatch(/LOGIN|AUTHENTICATE/);
-});
+test.each(['tls', 'starttls'])(
+  'a server without TLS never gets the password (%s)',
+  async (security) => {
+    const { api, mailbox } = await withMailbox({ secureConnection: false, journal: true });
+    const plain = await startMailCatcher();
+    onTestFinished(plain.stop);
+    const { login } = mailbox;
+    const servers = {
+      imap: { ...login.imap, security },
+      smtp: { ...login.smtp, port: plain.port, security },
+    };
+    expect(await api.mailbox.link({ ...login, ...servers })).toEqual(
+      both('accounts.errors.tlsRequired'),
+    );
+    expect(JSON.stringify(mailbox.kit.control.journal())).not.toMatch(/LOGIN|AUTHENTICATE/);
+  },
+);
 
 test('the production policy refuses a server on a private address', async () => {
   const { api, mailbox, server } = await withMailbox();
@@ -74,7 +98,10 @@ test('a changed password expires the account until it is reconnected', async () 
   await sync();
   mailbox.kit.control.updateUser(ADDRESS, { password: 'changed' });
   await sync();
-  expect(await account()).toMatchObject({ status: 'expired', error: 'accounts.errors.wrongPassword' });
+  expect(await account()).toMatchObject({
+    status: 'expired',
+    error: 'accounts.errors.wrongPassword',
+  });
   expect(await sync()).toBeNull();
 
   mailbox.kit.control.updateUser(ADDRESS, { password: MAIL_PASSWORD });

@@ -10,16 +10,26 @@ import { createBackend } from '../../support/backend';
 import { ADDRESS } from '../../support/mailbox';
 import { withMailbox } from './setup';
 
-const redirectOf = async (url) => (await fetch(url, { redirect: 'manual' })).headers.get('location');
+const redirectOf = async (url) =>
+  (await fetch(url, { redirect: 'manual' })).headers.get('location');
 
 async function withConsent() {
-  const oauth = { port: 0, host: '127.0.0.1', consent: 'approve', refreshTokens: 'always', rotateRefreshTokens: true };
+  const oauth = {
+    port: 0,
+    host: '127.0.0.1',
+    consent: 'approve',
+    refreshTokens: 'always',
+    rotateRefreshTokens: true,
+  };
   const setup = await withMailbox({ oauth });
   const http = await listen(createHttpApp(() => setup.server));
   onTestFinished(http.stop);
   setup.server.settings.PUBLIC_API_URL = http.url;
 
-  const { consentUrl, returnUrl } = await setup.api.mailbox.beginSignIn({ providerId: 'dev', address: ADDRESS });
+  const { consentUrl, returnUrl } = await setup.api.mailbox.beginSignIn({
+    providerId: 'dev',
+    address: ADDRESS,
+  });
   const returned = await redirectOf(await redirectOf(consentUrl));
   expect(returned.startsWith(`${returnUrl}?`)).toBe(true);
   return { ...setup, answer: Object.fromEntries(new URL(returned).searchParams) };
@@ -44,13 +54,18 @@ test('a signed-in mailbox syncs and sends, renews its token, and expires when ac
 
   mailbox.kit.oauth.revokeTokens();
   await sync();
-  expect(await account()).toMatchObject({ status: 'expired', error: 'accounts.errors.signInEnded' });
+  expect(await account()).toMatchObject({
+    status: 'expired',
+    error: 'accounts.errors.signInEnded',
+  });
 });
 
 test('a sign-in can be finished only by the user who began it, and not for long', async () => {
   const { api, answer, createUser, clock } = await withConsent();
   const other = await createUser();
-  await expect(other.api.mailbox.finishSignIn(answer)).rejects.toThrow('accounts.errors.signInEnded');
+  await expect(other.api.mailbox.finishSignIn(answer)).rejects.toThrow(
+    'accounts.errors.signInEnded',
+  );
   clock.now += DAY;
   await expect(api.mailbox.finishSignIn(answer)).rejects.toThrow('accounts.errors.signInEnded');
 });

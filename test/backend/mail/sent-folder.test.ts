@@ -7,7 +7,12 @@ import { ADDRESS, rawMail } from '../../support/mailbox';
 import { withLinkedMailbox } from './setup';
 
 const HEADER_ID = '<reply@example.com>';
-const reply = { from: ADDRESS, to: 'jonas@example.org', 'message-id': HEADER_ID, 'in-reply-to': '<1@example.org>' };
+const reply = {
+  from: ADDRESS,
+  to: 'jonas@example.org',
+  'message-id': HEADER_ID,
+  'in-reply-to': '<1@example.org>',
+};
 
 async function withQuestion() {
   const setup = await withLinkedMailbox();
@@ -15,7 +20,10 @@ async function withQuestion() {
   mailbox.receive({ subject: 'Asks', text: 'Coming?', 'message-id': '<1@example.org>' });
   await sync();
   const account = await sendingAccount(user);
-  return { ...setup, file: () => fileInSent(user, account, Buffer.from(rawMail(reply)), HEADER_ID) };
+  return {
+    ...setup,
+    file: () => fileInSent(user, account, Buffer.from(rawMail(reply)), HEADER_ID),
+  };
 }
 
 test('a reply is filed once, as read, and settles its thread at once', async () => {

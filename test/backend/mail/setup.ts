@@ -10,7 +10,10 @@ export async function withMailbox({ settings = {}, ...options } = {}) {
   onTestFinished(mailbox.stop);
   // Ahead of the real clock, so that what a test delivers is never dated in the future.
   const now = Date.now() + 120_000;
-  const backend = createBackend({ now, settings: { ...mailProviderSettings(mailbox.ports), ...settings } });
+  const backend = createBackend({
+    now,
+    settings: { ...mailProviderSettings(mailbox.ports), ...settings },
+  });
   const { user, api } = await backend.createUser();
   const messages = () => user.list('messages');
   return {
@@ -26,7 +29,10 @@ export async function withMailbox({ settings = {}, ...options } = {}) {
       Object.fromEntries(
         (await messages())
           .filter(({ folder }) => folder === 'inbox')
-          .map(({ subject, state, stateReason }) => [subject, [state, stateReason].join(' ').trim()]),
+          .map(({ subject, state, stateReason }) => [
+            subject,
+            [state, stateReason].join(' ').trim(),
+          ]),
       ),
   };
 }

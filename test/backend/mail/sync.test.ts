@@ -11,12 +11,17 @@ import { withLinkedMailbox } from './setup';
 test('an empty mailbox syncs, and is looked at again in ten minutes', async () => {
   const { sync, clock, account } = await withLinkedMailbox();
   expect(await sync()).toBe(clock.now + 10 * MINUTE);
-  expect(await account()).toMatchObject({ status: 'connected', progress: null, lastSyncAt: clock.now });
+  expect(await account()).toMatchObject({
+    status: 'connected',
+    progress: null,
+    lastSyncAt: clock.now,
+  });
 });
 
 test('takes text for 30 days and headers for 12 months, and changes no flag', async () => {
   const { mailbox, sync, messages } = await withLinkedMailbox();
-  for (const days of [400, 300, 20]) mailbox.receive({ subject: `${days}`, at: Date.now() - days * DAY });
+  for (const days of [400, 300, 20])
+    mailbox.receive({ subject: `${days}`, at: Date.now() - days * DAY });
   mailbox.addSent({ subject: '0', to: 'Jonas Weber <Jonas@Example.org>' });
   await sync();
   expect((await messages()).sort((one, other) => one.receivedAt - other.receivedAt)).toMatchObject([
@@ -35,7 +40,11 @@ test('a sync with nothing new writes only its status', async () => {
   const writeTimes = async () => {
     const collections = await server.db.doc(`users/${user.uid}`).listCollections();
     const all = await Promise.all(collections.map((collection) => collection.get()));
-    return new Map(all.flatMap(({ docs }) => docs.map(({ ref, updateTime }) => [ref.path, updateTime.valueOf()])));
+    return new Map(
+      all.flatMap(({ docs }) =>
+        docs.map(({ ref, updateTime }) => [ref.path, updateTime.valueOf()]),
+      ),
+    );
   };
   const before = await writeTimes();
   clock.now += HOUR;
@@ -46,18 +55,30 @@ test('a sync with nothing new writes only its status', async () => {
 
 test('a long sync goes newest first, shows progress, and resumes after a broken connection', async () => {
   const { user, mailbox, sync, clock, account, messages } = await withLinkedMailbox();
-  for (let age = 900; age > 0; age--) mailbox.receive({ subject: `${age}`, at: Date.now() - 40 * DAY - age * HOUR });
+  for (let age = 900; age > 0; age--)
+    mailbox.receive({ subject: `${age}`, at: Date.now() - 40 * DAY - age * HOUR });
   expect(await syncMailboxes(user, 0)).toBe(clock.now);
   expect(Math.max(...(await messages()).map(({ subject }) => Number(subject)))).toBe(400);
   expect((await account()).progress).toBeCloseTo(4 / 9);
 
   mailbox.receive({ subject: 'Newest' });
-  mailbox.kit.script.add({ on: 'response', command: 'UID FETCH', match: /UID 5\b/, times: 1, truncate: 20 });
+  mailbox.kit.script.add({
+    on: 'response',
+    command: 'UID FETCH',
+    match: /UID 5\b/,
+    times: 1,
+    truncate: 20,
+  });
   await sync();
   expect(await account()).toMatchObject({ status: 'error', error: 'errors.dial.unreachable' });
   expect((await messages()).map(({ subject }) => subject)).toContain('Newest');
 
-  const fetched = mailbox.kit.script.add({ on: 'response', command: 'UID FETCH', untagged: true, after: '' });
+  const fetched = mailbox.kit.script.add({
+    on: 'response',
+    command: 'UID FETCH',
+    untagged: true,
+    after: '',
+  });
   await sync();
   expect(fetched.hits).toBe(101);
   expect(await messages()).toHaveLength(901);
@@ -107,14 +128,19 @@ test('a 30 MB message gives its text and the names of its files, without being d
   mailbox.kit.on('trace', ({ data }) => (bytesSent += data.length));
   await sync();
   expect(raw.length).toBeGreaterThan(30 * MEGABYTE);
-  expect(await messages()).toMatchObject([{ text: 'Grüße', attachmentNames: ['scan.pdf', 'annex.pdf'] }]);
+  expect(await messages()).toMatchObject([
+    { text: 'Grüße', attachmentNames: ['scan.pdf', 'annex.pdf'] },
+  ]);
   expect(bytesSent).toBeLessThan(MEGABYTE);
 });
 
 test('a message that cannot be parsed holds up no other', async () => {
   const { mailbox, sync, messages } = await withLinkedMailbox();
   mailbox.folders.addMessage('INBOX', { raw: Buffer.from([0xff, 0xfe, 1, 2, 3]) });
-  const tooManyParts = { 'content-type': 'multipart/mixed; boundary=b', text: '--b\r\n\r\nx\r\n'.repeat(2_000) };
+  const tooManyParts = {
+    'content-type': 'multipart/mixed; boundary=b',
+    text: '--b\r\n\r\nx\r\n'.repeat(2_000),
+  };
   mailbox.folders.addMessage('INBOX', { raw: rawMail({ subject: 'Broken', ...tooManyParts }) });
   mailbox.receive({ subject: 'Whole', date: 'some day' });
   await sync();
@@ -122,14 +148,19 @@ test('a message that cannot be parsed holds up no other', async () => {
   expect(Object.fromEntries(kept)).toEqual({ Broken: 'none', Whole: 'all' });
 });
 
-test.each(['gmail', 'yahoo', 'icloud', 'zoho', 'yandex', 'coremail'])('syncs a server with the quirks of %s', async (profile) => {
-  const { mailbox, sync, states } = await withLinkedMailbox({ profile, plugins: [] });
-  const sentFolder = mailbox.folders.listMailboxes().find(({ path, specialUse, flags }) => /Sent/.test([path, specialUse, flags].join())).path;
-  mailbox.receive({ subject: 'Asks', text: 'Coming?', 'message-id': '<1@example.org>' });
-  await sync();
-  await sync();
-  expect(await states()).toEqual({ Asks: 'waiting' });
-  mailbox.addSent({ 'in-reply-to': '<1@example.org>' }, sentFolder);
-  await sync();
-  expect(await states()).toEqual({ Asks: 'handled replied' });
-});
+test.each(['gmail', 'yahoo', 'icloud', 'zoho', 'yandex', 'coremail'])(
+  'syncs a server with the quirks of %s',
+  async (profile) => {
+    const { mailbox, sync, states } = await withLinkedMailbox({ profile, plugins: [] });
+    const sentFolder = mailbox.folders
+      .listMailboxes()
+      .find(({ path, specialUse, flags }) => /Sent/.test([path, specialUse, flags].join())).path;
+    mailbox.receive({ subject: 'Asks', text: 'Coming?', 'message-id': '<1@example.org>' });
+    await sync();
+    await sync();
+    expect(await states()).toEqual({ Asks: 'waiting' });
+    mailbox.addSent({ 'in-reply-to': '<1@example.org>' }, sentFolder);
+    await sync();
+    expect(await states()).toEqual({ Asks: 'handled replied' });
+  },
+);

@@ -64,7 +64,11 @@ test('a thread holds together without References, and waits once', async () => {
   await sync();
   mailbox.receive(step(4));
   await sync();
-  expect(await states()).toEqual({ 'Mail 1': 'handled replied', 'Mail 3': 'handled newerMail', 'Mail 4': 'waiting' });
+  expect(await states()).toEqual({
+    'Mail 1': 'handled replied',
+    'Mail 3': 'handled newerMail',
+    'Mail 4': 'waiting',
+  });
   expect(await api.mailbox.thread({ threadId: (await messages())[0].threadId })).toHaveLength(4);
 });
 
