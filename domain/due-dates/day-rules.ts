@@ -118,7 +118,12 @@ export const spokenRules: DayRule[] = [
     words(`(?:${END}|(?:later )?this |cette |diese[r]? )(?:week|semaine|woche)|eow`),
     (today) => comingWeekday(FRIDAY, today),
   ],
-  [words('(?:this |ce )?week-?end|wochenende'), (today) => comingWeekday(SUNDAY, today)],
+  [
+    words(
+      '(?:^|this |(?:by|over|at|before) the |ce |(?:dieses|am|zum|ubers) )(?:week-?end|wochenende)',
+    ),
+    (today) => comingWeekday(SUNDAY, today),
+  ],
   [
     words(`(?:${END}|this |ce |diesen )(?:month|mois|monats?)|month[- ]end|monatsende|eom`),
     (today) => endOfMonth(today),

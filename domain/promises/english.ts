@@ -27,7 +27,7 @@ const ARRANGED =
 
 /** Negation, and states and feelings, which are foreseen and not promised. */
 const NO_DEED =
-  /^(?:not|never|no longer|hardly|need|want|know|understand|appreciate|miss|love|like|enjoy|regret|admit|bet|guess|assume|say(?: that|$)|lose|fail|end up|run (?:into|out)|encounter|hit|face|feel|wait|await|see(?: you|$)|have (?:a lot|more|less|no|time|trouble|problems?|fun)|be(?! (?:\w+ing|in touch|sure to|there|right back|(?:happy|glad) to)))\b/;
+  /^(?:not|never|no longer|hardly|need|want|know|understand|appreciate|miss|love|like|enjoy|regret|admit|bet|guess|assume|say(?: that|$)|lose|fail|end up|run (?:into|out)|encounter|hit|face|feel|wait|await|see(?: you|$)|have (?:a lot|more|less|no|time|trouble|problems?|fun)|be(?! (?:\w+ing|in touch|sure to|there|right back|(?:able|happy|glad) to)))\b/;
 const SHARED_FORECAST = /^(?:we|have to|see|get into|be (?:talking|seeing|getting))\b/;
 const DOUBT =
   /(?:\b(?:if|unless|whether|how|when|so that|hope|hopefully|afraid)|(?:\bdoubt|\bunlikely|(?:n't|\bnot|cannot) (?:\w+ )?(?:think|believe|sure|know|promise|guarantee|say))(?: that)?) $/;

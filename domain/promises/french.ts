@@ -10,13 +10,13 @@ const PLEDGES = [
   `${SUBJECT}${PRONOUNS}(?!${NO_DEED})\\w+(?:[eidtr]|[ei]v|clu)r(?:ai|ons|a)\\b`,
   `${NEAR_FUTURE}(?!etre|avoir|devoir|pouvoir|encore|super)\\w+(?:er|ir|re)\\b`,
   `${SUBJECT}${PRONOUNS}(?:promets|promettons|engage a|engageons a)\\b`,
-  `${SUBJECT}(?:m'|nous |s')(?:en (?:occup|charg)|charg)(?:e|e?ons)\\b`,
+  `${SUBJECT}(?:m'|nous |s')(?:en )?(?:occup|charg)(?:e|e?ons)\\b`,
   `${SUBJECT}${PRONOUNS}(?:tiens|tenons|tient) (?:au courant|informe)`,
 ].map((source) => new RegExp(source));
 const WILL_NOT_FAIL = /\b(?:je ne manquerai|nous ne manquerons) pas\b/;
 /** The present tense promises only together with a time to come. */
 const PRESENT = new RegExp(
-  `${SUBJECT}${PRONOUNS}(?:(?:r?envo[iy]|transmet|remet|r?appel|(?:re)?contact|confirm|prepar|regard|verifi|fai|revien|reven|repond|donn|livr|pai|pay|regl|sign|termin|finalis|fini|reli|partag|apport|ecri|pass|reserv|occup|(?:re)?di)[ltvs]?(?:e|s|t|ons|sons)?|peux|pouvons)\\b|\\b(?:vous|tu) ${PRONOUNS}(?:recevr|aur)(?:ez|as)\\b(?! besoin)`,
+  `${SUBJECT}${PRONOUNS}(?:(?:r?envo[iy]|transmet|remet|r?appel|(?:re)?contact|prepar|regard|verifi|fai|revien|reven|repond|donn|livr|pai|pay|regl|sign|termin|finalis|fini|reli|partag|apport|ecri|pass|reserv|occup|(?:re)?di)[ltvs]?(?:e|s|t|ons|sons)?|peux|pouvons)\\b|\\b(?:vous|tu) ${PRONOUNS}(?:recevr|aur)(?:ez|as)\\b(?! besoin)`,
 );
 const SOON =
   /\b(?:bientot|des que|au plus vite|rapidement|tres vite|tout a l'heure|tout de suite|sous peu|plus tard|prochainement|sans faute)\b/;

@@ -19,16 +19,17 @@ const PLEDGES = [
 const PRESENT = new RegExp(
   `${firstPerson('schick|(?:uber)?send|mail|meld|ruf|liefer|bring|geb|mach|pruf|uberpruf|klar|schau|seh|les|schreib|antwort|bereit|erstell|stell|leit|uberweis|(?:be)?zahl|buch|reservier|organisier|unterschreib|bestatig|uberarbeit|frag|(?:be)?sprech|komm|reich|lass|informier|besorg')}|\\b(?:(?:sie|ihr|du) (?:erhalt|bekomm)\\w+|(?:erhalt|bekomm)\\w+ (?:sie|ihr|du))\\b`,
 );
+const OFFER = /\b(?:ich kann|kann ich|wir konnen|konnen wir) (?:es |das )?(?:ihnen|dir|euch) .*n$/;
 const SOON =
   /\b(?:gleich|spater|nachher|bald|demnachst|umgehend|zeitnah|sofort|in kurze|schnellstmoglich|wie moglich|nachsten tagen)\b/;
 const NO_PROMISE =
-  /\b(?:nicht|nichts|nie|niemals|kein\w*|kaum|vielleicht|eventuell|hoffentlich|anbei|hiermit|im anhang|in der anlage)\b/;
+  /\b(?:nicht|nichts|nie|niemals|kein\w*|kaum|vielleicht|eventuell|hoffentlich|anbei|hiermit|heute wegen|im anhang|in der anlage)\b/;
 
 export function promisesInGerman(clause: string, saysWhen: () => boolean): boolean {
   if (NO_PROMISE.test(clause)) return false;
   return (
     (FUTURE.test(clause) && INFINITIVE.test(clause) && !NO_DEED.test(clause)) ||
     PLEDGES.some((pledge) => pledge.test(clause)) ||
-    (PRESENT.test(clause) && (SOON.test(clause) || saysWhen()))
+    ((PRESENT.test(clause) || OFFER.test(clause)) && (SOON.test(clause) || saysWhen()))
   );
 }

@@ -16,6 +16,8 @@ export interface SpottedPromise {
 const languages = [promisesInEnglish, promisesInFrench, promisesInGerman];
 
 const QUESTION = /\?[\s!"”»)]*$/;
+/** "I'll send it tomorrow, is that all right?" */
+const STATEMENT_BEFORE_QUESTION = /^(?:i|we|je?|nous|ich|wir)\b[^,;–—]*[,;–—]/i;
 const REPORTED_SPEECH = /"[^"]*"|“[^”]*”|«[^»]*»|„[^“]*“/g;
 /** Dictated text has fillers, broken-off words and restarts. */
 const HESITATION = /\b(?:uh|um|uhm|erm|euh|ahm|you know|i mean)\b|[\w']*-(?= |$)/g;
@@ -29,8 +31,9 @@ function plainWords(clause: string): string {
 }
 
 function promiseIn(sentence: string): SpottedPromise | null {
-  if (QUESTION.test(sentence)) return null;
-  const ownWords = sentence.replace(REPORTED_SPEECH, '…');
+  const stated = QUESTION.test(sentence) ? STATEMENT_BEFORE_QUESTION.exec(sentence)?.[0] : sentence;
+  if (!stated) return null;
+  const ownWords = stated.replace(REPORTED_SPEECH, '…');
   const saysWhen = (): boolean => findDuePhrase(ownWords) !== null;
   const promising = [...ownWords.matchAll(CLAUSE)].find(([clause]) => {
     const words = plainWords(clause);
