@@ -1,16 +1,80 @@
-import type { ReactElement } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { TabHeader } from '@/components/Headers';
+import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
+import { SegmentedTabs } from '@/components/SegmentedTabs';
+import { space } from '@/constants/theme';
+import { groupCommitments } from '@/domain/commitments';
+import { isUndecided } from '@/domain/drafts/approval';
+import { useNow } from '@/hooks/use-now';
 import { useProfile } from '@/hooks/use-profile';
+import { useRecord, useRecords, useTable } from '@/hooks/use-records';
 import { useText } from '@/hooks/use-text';
+import { chatHref } from '@/lib/links';
+
+import { addCommitment, KeeperList, keeperTabs, type KeeperTab } from './KeeperList';
+
+/** A link chooses the tab until the user picks another. */
+function useTab(linked: KeeperTab | undefined): [KeeperTab, (tab: KeeperTab) => void] {
+  const [picked, setPicked] = useState<KeeperTab>('owe');
+  function pick(tab: KeeperTab): void {
+    setPicked(tab);
+    if (linked) router.setParams({ tab: undefined, suggestion: undefined });
+  }
+  return [linked ?? picked, pick];
+}
+
+function useSummary(): string {
+  const t = useText();
+  const now = useNow();
+  const { timezone } = useProfile();
+  const commitments = useRecords('commitments');
+  return useMemo(() => {
+    const groups = groupCommitments(commitments, now, timezone);
+    const parts = (['overdue', 'thisWeek'] as const)
+      .filter((group) => groups[group].length > 0)
+      .map((group) => t(`keeper.summary.${group}`, { number: groups[group].length }));
+    return parts.join(' · ') || t('keeper.summary.clear');
+  }, [commitments, now, t, timezone]);
+}
 
 export function KeeperScreen(): ReactElement {
   const t = useText();
-  const { name } = useProfile();
+  const params = useLocalSearchParams<{ tab?: string; suggestion?: string }>();
+  const suggestion = useRecord('suggestions', params.suggestion);
+  const [tab, pickTab] = useTab(
+    keeperTabs.find((name) => name === params.tab) ?? suggestion?.direction,
+  );
+  const waiting = useTable('drafts', ({ all }) => all.filter(isUndecided).length);
+  const options = keeperTabs.map((value) => ({
+    value,
+    label: t(`keeper.tabs.${value}`) + (value === 'drafts' && waiting > 0 ? ` · ${waiting}` : ''),
+  }));
+
   return (
-    <Screen inTabs header={<TabHeader overline={name} title={t('common.tabs.keeper')} />}>
-      {null}
+    <Screen
+      inTabs
+      scroll={false}
+      header={
+        <TabHeader overline={useSummary()} title={t('common.tabs.keeper')}>
+          <IconButton icon="plus" label={t('keeper.add')} onPress={() => addCommitment(tab)} />
+          <IconButton
+            icon="message-circle"
+            label={t('keeper.ask')}
+            onPress={() => router.push(chatHref('keeper'))}
+          />
+        </TabHeader>
+      }
+    >
+      <View style={styles.tabs}>
+        <SegmentedTabs options={options} value={tab} onChange={pickTab} />
+      </View>
+      <KeeperList tab={tab} firstSuggestionId={params.suggestion} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ tabs: { paddingHorizontal: space.md, paddingBottom: 12 } });

@@ -1,0 +1,1 @@
+export { EditCommitmentScreen as default } from '@/screens/keeper/CommitmentForm';

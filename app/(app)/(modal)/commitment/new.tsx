@@ -1,0 +1,1 @@
+export { NewCommitmentScreen as default } from '@/screens/keeper/CommitmentForm';
