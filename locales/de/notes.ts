@@ -42,6 +42,7 @@ export const notes: typeof english = {
   link: {
     add: 'Link einfügen',
     address: 'Webadresse',
+    open: 'Öffnen',
   },
   history: {
     title: 'Versionsverlauf',

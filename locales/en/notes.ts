@@ -40,6 +40,7 @@ export const notes = {
   link: {
     add: 'Add a link',
     address: 'Web address',
+    open: 'Open',
   },
   history: {
     title: 'Version history',

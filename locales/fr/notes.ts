@@ -42,6 +42,7 @@ export const notes: typeof english = {
   link: {
     add: 'Ajouter un lien',
     address: 'Adresse web',
+    open: 'Ouvrir',
   },
   history: {
     title: 'Historique des versions',
