@@ -1,7 +1,16 @@
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
-  resolve: { alias: { '@': import.meta.dirname } },
+  resolve: {
+    alias: [
+      { find: '@', replacement: import.meta.dirname },
+      // The build that phones run. Node's speaks gRPC, whose listen stream the emulator can garble.
+      {
+        find: /^firebase\/firestore$/,
+        replacement: `${import.meta.dirname}/node_modules/@firebase/firestore/dist/index.rn.js`,
+      },
+    ],
+  },
   test: {
     projects: [
       {
@@ -23,6 +32,7 @@ export default defineConfig({
           name,
           include: [`test/${folders}/**/*.test.ts`],
           globalSetup: 'test/support/emulators.ts',
+          server: { deps: { inline: ['@firebase/firestore'] } },
           testTimeout: 120_000,
           hookTimeout: 120_000,
           expect: { poll: { timeout: 20_000 } },

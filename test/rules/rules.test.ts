@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
+import { initializeApp } from 'firebase/app';
 import {
   collection,
   collectionGroup,
@@ -11,9 +12,12 @@ import {
   getDocs,
   serverTimestamp,
   setDoc,
+  setLogLevel,
+  connectFirestoreEmulator,
+  getFirestore,
   updateDoc,
-} from 'firebase/firestore';
-import { afterAll, describe, expect, test } from 'vitest';
+} from 'firebase/firestore/lite';
+import { describe, expect, test } from 'vitest';
 
 import { collectionNames } from '@/constants/collections';
 import { buildRules } from '@/dev/rules/build-rules';
@@ -22,17 +26,24 @@ import { collections } from '@/types/records';
 
 import { createBackend } from '../support/backend';
 import { loadRules } from '../support/device';
+import { emulatorPorts } from '../support/ports';
 import { table } from './table';
+
+setLogLevel('silent');
 
 const UID = 'owner';
 const { server, database } = createBackend();
-const environment = await loadRules(database);
-const owner = environment.authenticatedContext(UID).firestore();
-const others = {
-  stranger: environment.authenticatedContext('stranger').firestore(),
-  'signed out': environment.unauthenticatedContext().firestore(),
-};
-afterAll(() => environment.cleanup());
+await loadRules(database);
+
+function clientOf(uid?: string) {
+  const db = getFirestore(initializeApp({ projectId: database }, randomUUID()));
+  connectFirestoreEmulator(db, '127.0.0.1', emulatorPorts.firestore, {
+    mockUserToken: uid && { user_id: uid },
+  });
+  return db;
+}
+const owner = clientOf(UID);
+const others = { stranger: clientOf('stranger'), 'signed out': clientOf() };
 
 const isAllowed = (request) =>
   request.then(

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
+import { Agent } from 'node:http';
 
-import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/firestore';
 import { expect, onTestFinished } from 'vitest';
+import XMLHttpRequest from 'xhr2';
 
 import { firestoreRemote } from '@/lib/firebase/remote';
 import { Records } from '@/lib/records/records';
@@ -12,15 +13,26 @@ import { Records } from '@/lib/records/records';
 import { createMemoryStorage } from './memory-storage';
 import { emulatorPorts } from './ports';
 
+// The emulator closes connections unannounced, and a reused one costs a long retry.
+XMLHttpRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) });
+globalThis.XMLHttpRequest = class extends XMLHttpRequest {
+  // xhr2 warns of the empty body that the SDK gives each GET.
+  send = (body) => super.send(body || undefined);
+};
 // The SDK logs every refusal, and these tests cause them on purpose.
 setLogLevel('silent');
 
-export function loadRules(projectId: string) {
-  const rules = readFileSync('firestore.rules', 'utf8');
-  return initializeTestEnvironment({
-    projectId,
-    firestore: { host: '127.0.0.1', port: emulatorPorts.firestore, rules },
-  });
+export async function loadRules(database: string) {
+  const response = await fetch(
+    `http://127.0.0.1:${emulatorPorts.firestore}/emulator/v1/projects/${database}:securityRules`,
+    {
+      method: 'PUT',
+      body: JSON.stringify({
+        rules: { files: [{ content: readFileSync('firestore.rules', 'utf8') }] },
+      }),
+    },
+  );
+  if (!response.ok) throw new Error(await response.text());
 }
 
 /** The app's real record layer as one phone of a user, under the real rules. It starts in sync. */
@@ -30,8 +42,7 @@ export async function createDevice(
   now = Date.now,
 ) {
   await loadRules(database);
-  const app = initializeApp({ projectId: database }, randomUUID());
-  const db = getFirestore(app);
+  const db = getFirestore(initializeApp({ projectId: database }, randomUUID()));
   connectFirestoreEmulator(db, '127.0.0.1', emulatorPorts.firestore, {
     mockUserToken: { user_id: uid },
   });
@@ -69,7 +80,7 @@ export async function createDevice(
   };
   onTestFinished(async () => {
     await device.records.close();
-    await deleteApp(app);
+    await deleteApp(db.app);
   });
   await device.goOnline();
   return device;
