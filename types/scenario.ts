@@ -5,6 +5,8 @@ import { limits } from '@/constants/limits';
 import { instant, recordId, type Stored } from './common';
 import { defineCollection } from './define-collection';
 
+export const FACTOR_CHARACTERS = 100;
+
 export const horizonSchema = z.enum(['week', 'month', 'year']);
 
 /** What the user asks. The form and the server both check it; its messages are text keys. */
@@ -16,7 +18,7 @@ export const scenarioQuestionSchema = z.object({
     .max(1_000, 'scenarios.form.premiseTooLong'),
   horizon: horizonSchema,
   factors: z
-    .array(z.string().trim().min(1).max(100))
+    .array(z.string().trim().min(1).max(FACTOR_CHARACTERS))
     .min(1, 'scenarios.form.factorsMissing')
     .max(limits.scenarioFactors, 'scenarios.form.tooManyFactors'),
 });

@@ -1,0 +1,1 @@
+export { ChatMessageScreen as default } from '@/screens/chat/ChatMessageScreen';

@@ -1,0 +1,138 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/Chip';
+import { DictationButton, DictationHint } from '@/components/DictationButton';
+import { IconButton } from '@/components/IconButton';
+import { ChipRow } from '@/components/Layout';
+import { ErrorNotice, Notice } from '@/components/Notice';
+import { limits } from '@/constants/limits';
+import { colors, radius, space } from '@/constants/theme';
+import { useOnline } from '@/hooks/use-runtime';
+import { useText } from '@/hooks/use-text';
+import { confirmByTouch } from '@/lib/haptics';
+import type { Pillar } from '@/types/chat-message';
+
+import { pickFile, pickPhoto, type Attachment } from './attachments';
+import { GrowingInput } from './GrowingInput';
+import { useUnsentText } from './use-unsent-text';
+
+interface ComposerProps {
+  pillar: Pillar;
+  isWriting: boolean;
+  onSend: (text: string, attachment: Attachment | null) => Promise<void>;
+  onStop: () => void;
+}
+
+function joined(...texts: string[]): string {
+  return texts.filter(Boolean).join(' ');
+}
+
+export function Composer({ pillar, isWriting, onSend, onStop }: ComposerProps): ReactElement {
+  const t = useText();
+  const online = useOnline();
+  const [text, setText] = useUnsentText(pillar);
+  const [attachment, setAttachment] = useState<Attachment | null>(null);
+  const [isChoosing, setChoosing] = useState(false);
+  const [error, setError] = useState<unknown>(null);
+  const question = text.trim();
+  const excess = question.length - limits.chatCharacters;
+  const takesFiles = pillar !== 'concierge';
+
+  function send(): void {
+    confirmByTouch();
+    setText('');
+    setAttachment(null);
+    setError(null);
+    onSend(question, attachment).catch((failure: unknown) => {
+      setText((typedSince) => joined(question, typedSince));
+      setAttachment((pickedSince) => pickedSince ?? attachment);
+      setError(failure);
+    });
+  }
+
+  function attach(pick: () => Promise<Attachment | null>): void {
+    setChoosing(false);
+    setError(null);
+    pick().then((picked) => picked && setAttachment(picked), setError);
+  }
+
+  return (
+    <>
+      <ErrorNotice error={error} />
+      {excess > 0 && <Notice tone="danger">{t('chat.tooLong', { count: excess })}</Notice>}
+      {isChoosing && (
+        <ChipRow>
+          <Chip
+            emphasis
+            icon="file-text"
+            label={t('chat.attachment.file')}
+            onPress={() => attach(pickFile)}
+          />
+          <Chip
+            emphasis
+            icon="image"
+            label={t('chat.attachment.photo')}
+            onPress={() => attach(pickPhoto)}
+          />
+        </ChipRow>
+      )}
+      {attachment && (
+        <ChipRow>
+          <Chip
+            emphasis
+            icon="x"
+            label={attachment.name}
+            spokenLabel={t('chat.attachment.remove', { name: attachment.name })}
+            onPress={() => {
+              setAttachment(null);
+              setError(null);
+            }}
+          />
+        </ChipRow>
+      )}
+      {!text && <DictationHint />}
+      <View style={[styles.pill, !takesFiles && styles.indented]}>
+        {takesFiles && (
+          <IconButton
+            kind="bare"
+            icon="paperclip"
+            tone={isChoosing ? 'gold' : 'muted'}
+            label={t('chat.attachment.attach')}
+            onPress={() => setChoosing(!isChoosing)}
+          />
+        )}
+        <GrowingInput
+          label={t('chat.ask', { name: t(`chat.${pillar}.name`) })}
+          value={text}
+          onChangeText={setText}
+        />
+        <DictationButton onText={(phrase) => setText((typed) => joined(typed.trimEnd(), phrase))} />
+        {isWriting ? (
+          <IconButton kind="primary" icon="square" label={t('chat.stop')} onPress={onStop} />
+        ) : (
+          <IconButton
+            kind="primary"
+            icon="arrow-up"
+            label={t('chat.send')}
+            disabled={!online || excess > 0 || !(question || attachment)}
+            onPress={send}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    padding: 6,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  indented: { paddingLeft: space.md },
+});
