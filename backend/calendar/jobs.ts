@@ -1,3 +1,14 @@
-import type { Job } from '../jobs/job';
+import { MINUTE } from '@/constants/time';
 
-export const calendarJobs: Record<string, Job> = {};
+import type { Job } from '../jobs/job';
+import { syncCalendars } from './sync';
+
+export const CALENDAR_JOB = 'syncCalendars';
+export const SYNC_EVERY = 30 * MINUTE;
+
+export const calendarJobs: Record<string, Job> = {
+  [CALENDAR_JOB]: {
+    firstDueAt: () => null,
+    run: async (user) => ((await syncCalendars(user)) ? user.server.now() + SYNC_EVERY : null),
+  },
+};

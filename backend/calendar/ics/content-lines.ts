@@ -1,0 +1,51 @@
+import { decodeBuffer } from 'encoding-sniffer';
+import ICAL from 'ical.js';
+
+export interface Property {
+  parameters: Record<string, string | undefined>;
+  value: string;
+}
+
+/** A component's properties of one name. */
+export type Properties = (name: string) => Property[];
+
+const FOLD = /(?:\r*\n|\r)[ \t]/g;
+/** Leaves values as they were written: the library's own types refuse much that calendars export. */
+const RAW_VALUES = { ...ICAL.design.icalendar, value: {}, property: {} };
+
+export function unfold(text: string): string {
+  return text.replace(FOLD, '');
+}
+
+/** Lines are folded by bytes, at times within a character (RFC 5545, 3.1), so bytes are joined first. */
+export function calendarText(bytes: Buffer): string {
+  const joined = Buffer.from(unfold(bytes.toString('latin1')), 'latin1');
+  return decodeBuffer(joined, { defaultEncoding: 'utf-8' });
+}
+
+function componentPattern(name: string): RegExp {
+  return new RegExp(`^BEGIN:${name}\\b(?:(?!^BEGIN:${name})[^])*?^END:${name}\\b`, 'gim');
+}
+
+/** Each is parsed by itself, so that one damaged event does not cost the whole calendar. */
+export function componentsOf(text: string, name: 'VEVENT' | 'VTIMEZONE'): string[] {
+  return text.match(componentPattern(name)) ?? [];
+}
+
+/** Parses a line only when it is asked for. Most events are far in the past, and few of their lines matter. */
+export function propertiesOf(component: string): Properties {
+  const own = component.replace(componentPattern('VALARM'), '');
+  return (name) =>
+    (own.match(new RegExp(`^${name}[;:][^\\r\\n]*`, 'gim')) ?? []).map((line) => {
+      const [, parameters, , value] = ICAL.parse.property(line, RAW_VALUES) as unknown[];
+      return { parameters, value: String(value).trim() } as Property;
+    });
+}
+
+export function plainText(value = ''): string {
+  return value
+    .replace(/\\([\\,;nN"])/g, (_, escaped: string) => (/n/i.test(escaped) ? ' ' : escaped))
+    .replace(/\s+/g, ' ')
+    .trim()
+    .normalize();
+}
