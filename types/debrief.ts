@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { commitmentSchema } from './commitment';
 import { instant, recordId, sourceRefSchema, type Stored } from './common';
 import { defineCollection } from './define-collection';
+import { FACT_CHARACTERS, inferredFactSchema } from './fact';
 
 export const debriefLimits = { characters: 20_000, items: 30, itemCharacters: 1_000 } as const;
 
@@ -20,6 +21,13 @@ export const findingsSchema = z.object({
     .max(debriefLimits.items),
   followUps: z
     .array(z.object({ text: itemText, contactId: recordId.nullable() }))
+    .max(debriefLimits.items),
+  facts: z
+    .array(
+      inferredFactSchema
+        .pick({ topic: true, confidence: true })
+        .extend({ text: itemText.max(FACT_CHARACTERS), contactId: recordId.nullable() }),
+    )
     .max(debriefLimits.items),
 });
 export type Findings = z.infer<typeof findingsSchema>;

@@ -21,3 +21,16 @@ export const facts = defineCollection({
   schema: factSchema,
   owner: { remove: true, fields: ['statement', 'userCorrected', 'markedWrong'] },
 });
+
+/** A person has one fact on each topic but `other`. */
+const factTopics = ['role', 'employer', 'home', 'language', 'birthday', 'other'] as const;
+
+/** One fact in a model's answer. */
+export const inferredFactSchema = z.object({
+  /** Null for the user. */
+  subjectContactId: z.string().nullable(),
+  topic: z.enum(factTopics),
+  statement: z.string(),
+  confidence: z.int().min(0).max(100),
+});
+export type InferredFact = z.infer<typeof inferredFactSchema>;

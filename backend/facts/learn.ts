@@ -1,26 +1,17 @@
-import { z } from 'zod';
-
 import { groupBy } from '@/domain/lists';
 import { recordId, type SourceRef } from '@/types/common';
-import { FACT_CHARACTERS } from '@/types/fact';
+import { FACT_CHARACTERS, inferredFactSchema, type InferredFact } from '@/types/fact';
 
 import { derivedId } from '../keys';
 import type { UserScope } from '../records/user-scope';
-import { factTopics, isSameFact, traceFact, type Trace } from './traces';
+import { isSameFact, traceFact, type Trace } from './traces';
 
-const MOST_PER_SOURCE = 10;
+const MOST_PER_SOURCE = 30;
 const MOST_PER_PERSON = 60;
 
-/** One fact in a model's answer. Put `FACT_INSTRUCTIONS` in the same task. */
-export const inferredFactSchema = z.object({
-  /** Null for the user. */
-  subjectContactId: z.string().nullable(),
-  topic: z.enum(factTopics),
-  statement: z.string(),
-  confidence: z.int().min(0).max(100),
-});
-export type InferredFact = z.infer<typeof inferredFactSchema>;
+export { inferredFactSchema, type InferredFact };
 
+/** For every task whose answer holds `inferredFactSchema`. */
 export const FACT_INSTRUCTIONS = `A fact is something lasting that the text states about the user or a listed contact, such as their role, employer, home town, language, birthday, family, interests or way of working. Tasks, plans and events are not facts. Word each as one short sentence in the user's language. subjectContactId is the contact's id, or null for the user; leave out facts about anyone else. confidence runs from 0 to 100.`;
 
 /**

@@ -1,17 +1,16 @@
 import { foldText } from '@/domain/fold-text';
+import type { InferredFact } from '@/types/fact';
 
 import { sign } from '../keys';
 import type { UserScope } from '../records/user-scope';
 
-/** A person has one fact on each topic but `other`. */
-export const factTopics = ['role', 'employer', 'home', 'language', 'birthday', 'other'] as const;
 
 /**
  * Recognises a fact when it is inferred again, also in other words. It outlives the fact's
  * deletion, so it holds keyed digests of the words and no text.
  */
 export interface Trace {
-  topic: (typeof factTopics)[number];
+  topic: InferredFact['topic'];
   words: string[];
 }
 

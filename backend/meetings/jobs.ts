@@ -1,3 +1,68 @@
-import type { Job } from '../jobs/job';
+import { DAY, HOUR } from '@/constants/time';
+import { problemOf } from '@/domain/app-error';
+import { addLocalDays, instantAt, startOfLocalDay } from '@/domain/local-time';
+import type { Meeting } from '@/types/meeting';
 
-export const meetingJobs: Record<string, Job> = {};
+import type { Job } from '../jobs/job';
+import type { UserScope } from '../records/user-scope';
+import { countPastMeetings } from './count-as-contact';
+import { refreshCueCard } from './cue-card';
+
+export const MEETINGS_JOB = 'prepareMeetings';
+
+const MOST_CARDS_AHEAD = 20;
+const CARDS_KEPT_FOR = 7 * DAY;
+/** The job cannot sleep: a meeting added by hand is written by the app, which does not wake it. */
+const IDLE_FOR = 3 * HOUR;
+
+async function makeCards(user: UserScope, meetings: Meeting[]): Promise<void> {
+  for (const { id } of meetings) {
+    const card = await refreshCueCard(user, id).catch((error: unknown) => {
+      if (problemOf(error).code !== 'errors.notFound') throw error;
+    });
+    // Waiting for every card's time-out would outlast the job's lease.
+    if (card?.error === 'errors.model.timeout') return;
+  }
+}
+
+/** Keeps the copy on the device small. An old card is made again when it is opened. */
+function dropOldCards(user: UserScope): Promise<void> {
+  const madeBy = user.server.now() - CARDS_KEPT_FOR;
+  return user.transact(async (transaction) => {
+    const old = await transaction.list('meetings', (all) =>
+      all.where('cueCard.madeAt', '<', madeBy).limit(100),
+    );
+    for (const { id } of old) transaction.update('meetings', id, { cueCard: null });
+  });
+}
+
+/** Counts ended meetings as contact and makes the cards of today's others. Returns when to do so again. */
+export async function prepareMeetings(user: UserScope): Promise<number> {
+  const now = user.server.now();
+  const { timezone, morningTime } = user.profile;
+  const midnight = startOfLocalDay(addLocalDays(user.today(), 1), timezone);
+  const [unfinished] = await Promise.all([
+    user.list('meetings', (all) =>
+      all
+        .where('endAt', '>', now)
+        .where('endAt', '<=', midnight + IDLE_FOR)
+        .orderBy('endAt')
+        .limit(MOST_CARDS_AHEAD),
+    ),
+    countPastMeetings(user),
+    dropOldCards(user),
+  ]);
+  const [next] = unfinished;
+  if (!next) return Math.min(now + IDLE_FOR, midnight);
+
+  await makeCards(
+    user,
+    [...unfinished].sort((a, b) => Number(!b.cueCard) - Number(!a.cueCard)),
+  );
+  const beforeWaking = instantAt(user.today(), morningTime, timezone) - HOUR;
+  return Math.min(Math.max(now + HOUR, beforeWaking), now + IDLE_FOR, next.endAt);
+}
+
+export const meetingJobs: Record<string, Job> = {
+  [MEETINGS_JOB]: { firstDueAt: (user) => user.server.now() + HOUR, run: prepareMeetings },
+};

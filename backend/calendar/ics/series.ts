@@ -41,7 +41,7 @@ function repeat(rule: string, first: Moment, { from, to }: Period): Moment[] {
 
 function isAfter(start: Moment, until: Moment): boolean {
   return start.isDate || until.isDate
-    ? midnightOf(start.wallClock) > dayMeantBy(until)
+    ? midnightOf(start.wallClock) > until.wallClock
     : instantOf(start) > instantOf(until);
 }
 
