@@ -26,7 +26,7 @@ export function meetingsOn<Item extends Timed>(
       const days = Math.max(1, Math.round((endAt - startAt) / DAY));
       return allDayDate <= date && date < addLocalDays(allDayDate, days);
     })
-    .sort((a, b) => Number(!a.allDayDate) - Number(!b.allDayDate) || a.startAt - b.startAt);
+    .sort(inDayOrder);
 }
 
 /** A meeting with other people that ended lately, and was neither debriefed nor skipped. */
@@ -37,4 +37,33 @@ export function wantsDebrief(meeting: Meeting, now: number): boolean {
   const isSettled = meeting.debriefId ?? meeting.debriefNoteId ?? meeting.debriefSkipped;
   if (isAlone || isSettled || meeting.allDayDate !== null) return false;
   return meeting.endAt <= now && now - meeting.endAt < DEBRIEF_OFFERED_FOR;
+}
+
+/** Meetings under their dates: from today on, or else from yesterday back. */
+export function meetingsByDate<Item extends Timed>(
+  meetings: readonly Item[],
+  side: 'upcoming' | 'past',
+  today: string,
+  zone: string,
+): [string, Item[]][] {
+  const todays = new Set(meetingsOn(meetings, today, zone));
+  const direction = side === 'upcoming' ? 1 : -1;
+  let day = { date: '', endAt: -Infinity };
+  // Asking the zone for a date is slow, so it is asked once a day and not once a meeting.
+  const dateOf = (meeting: Item): string => {
+    if (todays.has(meeting)) return today;
+    if (meeting.allDayDate !== null) return meeting.allDayDate;
+    if (meeting.startAt >= day.endAt) {
+      const date = localDateOf(meeting.startAt, zone);
+      day = { date, endAt: startOfLocalDay(addLocalDays(date, 1), zone) };
+    }
+    return day.date;
+  };
+  return [...groupBy([...meetings].sort(inDayOrder), dateOf)]
+    .filter(([date]) => date >= today === (side === 'upcoming'))
+    .sort(([a], [b]) => (a < b ? -direction : direction));
+}
+
+function inDayOrder(a: Timed, b: Timed): number {
+  return Number(!a.allDayDate) - Number(!b.allDayDate) || a.startAt - b.startAt;
 }

@@ -9,7 +9,7 @@ function secureAddress(typed: string): string {
 /** What the connect form sends. The messages are text keys. */
 export const calendarLoginSchema = z
   .object({
-    kind: z.enum(['caldav', 'link']),
+    kind: z.enum(['link', 'caldav']),
     url: z
       .string()
       .trim()

@@ -20,4 +20,14 @@ export const debriefsRouter = router({
     .mutation(({ ctx: { user }, input: { id, chosen } }) =>
       inTurn(`${user.uid}/debrief/${id}`, () => saveDebrief(user, id, chosen)),
     ),
+
+  /** Deletes a saved account, so that its meeting can be debriefed again. What was saved from it stays. */
+  remove: userProcedure.input(z.object({ id: recordId })).mutation(({ ctx, input: { id } }) =>
+    ctx.user.transact(async (transaction) => {
+      const meetingId = (await transaction.get('debriefs', id))?.meetingId;
+      const meeting = meetingId ? await transaction.get('meetings', meetingId) : null;
+      transaction.remove('debriefs', id);
+      if (meeting?.debriefId === id) transaction.update('meetings', meeting.id, { debriefId: null });
+    }),
+  ),
 });

@@ -1,0 +1,1 @@
+export { ConnectCalendarScreen as default } from '@/screens/meetings/ConnectCalendarScreen';

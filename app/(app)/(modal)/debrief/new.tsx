@@ -1,0 +1,1 @@
+export { NewDebriefScreen as default } from '@/screens/debrief/NewDebriefScreen';

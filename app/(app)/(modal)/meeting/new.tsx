@@ -1,0 +1,1 @@
+export { MeetingFormScreen as default } from '@/screens/meetings/MeetingFormScreen';

@@ -1,0 +1,1 @@
+export { DebriefsScreen as default } from '@/screens/debrief/DebriefsScreen';

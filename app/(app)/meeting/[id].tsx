@@ -1,0 +1,1 @@
+export { CueCardScreen as default } from '@/screens/meetings/CueCardScreen';
