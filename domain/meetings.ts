@@ -1,6 +1,7 @@
 import { DAY } from '@/constants/time';
 import type { Meeting } from '@/types/meeting';
 
+import { groupBy } from './lists';
 import { addLocalDays, localDateOf, startOfLocalDay } from './local-time';
 
 type Timed = Pick<Meeting, 'startAt' | 'endAt' | 'allDayDate'>;

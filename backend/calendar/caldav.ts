@@ -40,8 +40,13 @@ export class CalDav {
     const [start, end] = [from, to].map((at) =>
       new Date(at).toISOString().replace(/[-:]|\.\d+/g, ''),
     );
-    const events = { _attributes: { name: 'VEVENT' }, 'time-range': { _attributes: { start, end } } };
-    const filters = { 'comp-filter': { _attributes: { name: 'VCALENDAR' }, 'comp-filter': events } };
+    const events = {
+      _attributes: { name: 'VEVENT' },
+      'time-range': { _attributes: { start, end } },
+    };
+    const filters = {
+      'comp-filter': { _attributes: { name: 'VCALENDAR' }, 'comp-filter': events },
+    };
     const props = { 'c:calendar-data': {} };
     const answers = await Promise.all(
       (await this.calendars()).map((url) =>
@@ -103,7 +108,10 @@ export class CalDav {
     if (!/^https:/i.test(url)) throw new AppError('calendar.errors.unencrypted');
     const { username, password } = this.login;
     const headers = new Headers(request.headers);
-    headers.set('authorization', `Basic ${Buffer.from(`${username}:${password}`).toString('base64')}`);
+    headers.set(
+      'authorization',
+      `Basic ${Buffer.from(`${username}:${password}`).toString('base64')}`,
+    );
     const response = await this.send(url, { ...request, headers });
     if (response.status === 401) throw new LoginRefused('calendar.errors.login');
     if (response.status >= 500) throw new AppError('calendar.errors.server');

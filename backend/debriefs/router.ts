@@ -27,7 +27,8 @@ export const debriefsRouter = router({
       const meetingId = (await transaction.get('debriefs', id))?.meetingId;
       const meeting = meetingId ? await transaction.get('meetings', meetingId) : null;
       transaction.remove('debriefs', id);
-      if (meeting?.debriefId === id) transaction.update('meetings', meeting.id, { debriefId: null });
+      if (meeting?.debriefId === id)
+        transaction.update('meetings', meeting.id, { debriefId: null });
     }),
   ),
 });

@@ -12,7 +12,11 @@ import type { UserScope } from '../records/user-scope';
 
 type Saved = Debrief['saved'];
 
-function draftFollowUps(user: UserScope, debriefId: string, { followUps }: Findings): Promise<Saved> {
+function draftFollowUps(
+  user: UserScope,
+  debriefId: string,
+  { followUps }: Findings,
+): Promise<Saved> {
   return Promise.all(
     followUps.map(async ({ contactId, text }) => {
       if (!contactId) throw new AppError('debrief.errors.noRecipient');

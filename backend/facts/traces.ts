@@ -4,7 +4,6 @@ import type { InferredFact } from '@/types/fact';
 import { sign } from '../keys';
 import type { UserScope } from '../records/user-scope';
 
-
 /**
  * Recognises a fact when it is inferred again, also in other words. It outlives the fact's
  * deletion, so it holds keyed digests of the words and no text.

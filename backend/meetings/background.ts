@@ -52,7 +52,12 @@ async function sharedWith(
     factsForPrompt(user, contactIds),
   ]);
   const noteIds = earlierMeetings.flatMap(({ debriefNoteId }) => debriefNoteId ?? []);
-  return { commitments, earlierMeetings, facts, debriefNotes: await user.getMany('notes', noteIds) };
+  return {
+    commitments,
+    earlierMeetings,
+    facts,
+    debriefNotes: await user.getMany('notes', noteIds),
+  };
 }
 
 export async function backgroundOf(user: UserScope, meeting: Meeting): Promise<Background> {

@@ -1,7 +1,7 @@
 import type { facts as english } from '../en/facts';
 
 export const facts: typeof english = {
-  title: 'Identitätsprüfung',
+  title: 'Profilwissen',
   you: 'Sie',
   removedContact: 'Gelöschter Kontakt',
   search: 'Personen und Fakten suchen',

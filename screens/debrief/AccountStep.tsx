@@ -77,7 +77,7 @@ export function AccountStep({ id, meetingId, debrief, onRead }: AccountStepProps
       {meeting && <MeetingHeading meeting={meeting} detail="people" />}
       {!meeting?.attendeeContactIds.length && (
         <ContactPicker
-          several
+          multiple
           label={t('meetings.attendees')}
           value={debrief?.contactIds ?? []}
           onChange={setContactIds}

@@ -98,7 +98,11 @@ export function DebriefsScreen(): ReactElement {
           getItemType={(item) => (typeof item === 'string' ? 'label' : String('text' in item))}
         />
       ) : isReady ? (
-        <EmptyState icon="mic" title={t('debrief.empty.title')} message={t('debrief.empty.message')} />
+        <EmptyState
+          icon="mic"
+          title={t('debrief.empty.title')}
+          message={t('debrief.empty.message')}
+        />
       ) : (
         <Spinner />
       )}

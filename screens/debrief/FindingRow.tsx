@@ -55,10 +55,16 @@ export const FindingRow = memo(function FindingRow({
         role="checkbox"
         aria-checked={ticked}
         label={detail ? `${text}, ${detail}` : text}
-        onPress={() => (lacksRecipient(item) ? onEdit(item) : onChange({ ...item, ticked: !ticked }))}
+        onPress={() =>
+          lacksRecipient(item) ? onEdit(item) : onChange({ ...item, ticked: !ticked })
+        }
         style={styles.choice}
       >
-        <Icon name={ticked ? 'check-square' : 'square'} tone={ticked ? 'gold' : 'muted'} size={22} />
+        <Icon
+          name={ticked ? 'check-square' : 'square'}
+          tone={ticked ? 'gold' : 'muted'}
+          size={22}
+        />
         <Column grow gap="xs">
           <Text tone={ticked ? 'text' : 'muted'} weight={'quote' in item ? 'semibold' : 'regular'}>
             {text}
@@ -87,6 +93,12 @@ export const FindingRow = memo(function FindingRow({
 });
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 0, paddingVertical: 12, paddingRight: space.sm },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 0,
+    paddingVertical: 12,
+    paddingRight: space.sm,
+  },
   choice: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
 });

@@ -42,7 +42,10 @@ export function FindingSheet({ item: original, onDone }: FindingSheetProps): Rea
       {item.kind === 'commitments' && (
         <>
           <SegmentedTabs
-            options={directionSchema.options.map((value) => ({ value, label: t(`debrief.${value}`) }))}
+            options={directionSchema.options.map((value) => ({
+              value,
+              label: t(`debrief.${value}`),
+            }))}
             value={item.direction}
             onChange={(direction) => setItem({ ...item, direction })}
           />

@@ -49,7 +49,10 @@ export function ReviewStep({ id, findings, onBack }: ReviewStepProps): ReactElem
     <Screen
       offlineDetail={t('debrief.offline')}
       header={
-        <PageHeader title={t('debrief.review')} onLeave={isEdited ? () => setIsLeaving(true) : onBack} />
+        <PageHeader
+          title={t('debrief.review')}
+          onLeave={isEdited ? () => setIsLeaving(true) : onBack}
+        />
       }
       footer={
         <>
@@ -69,7 +72,11 @@ export function ReviewStep({ id, findings, onBack }: ReviewStepProps): ReactElem
       }
     >
       {items.length === 0 && (
-        <EmptyState icon="search" title={t('debrief.nothing.title')} message={t('debrief.nothing.message')} />
+        <EmptyState
+          icon="search"
+          title={t('debrief.nothing.title')}
+          message={t('debrief.nothing.message')}
+        />
       )}
       {[...groupBy(items, ({ kind }) => kind)].map(([kind, ofKind]) => (
         <Fragment key={kind}>

@@ -43,7 +43,11 @@ export const FactRow = memo(function FactRow({
     <Card highlighted={highlighted} style={styles.card}>
       <Row>
         <Column grow>
-          <Text weight="semibold" tone={markedWrong ? 'muted' : 'text'} style={markedWrong && styles.struck}>
+          <Text
+            weight="semibold"
+            tone={markedWrong ? 'muted' : 'text'}
+            style={markedWrong && styles.struck}
+          >
             {statement}
           </Text>
           <Text size="caption" tone="muted">

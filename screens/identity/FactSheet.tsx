@@ -49,7 +49,11 @@ export function FactSheet({ fact, onClose }: { fact: Fact; onClose: () => void }
         maxLength={FACT_CHARACTERS}
       />
       <Button label={t('common.save')} onPress={() => void save()} />
-      <Button kind="danger" label={t('common.delete')} onPress={() => setQuestion('facts.remove')} />
+      <Button
+        kind="danger"
+        label={t('common.delete')}
+        onPress={() => setQuestion('facts.remove')}
+      />
       {question && (
         <ConfirmSheet
           title={t(`${question}.title`)}

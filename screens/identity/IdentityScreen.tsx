@@ -45,7 +45,11 @@ function FactList({ facts }: { facts: readonly Fact[] }): ReactElement {
         <SearchField label={t('facts.search')} value={query} onChangeText={setQuery} />
       </View>
       {items.length === 0 ? (
-        <EmptyState icon="search" title={t('facts.noMatch.title')} message={t('facts.noMatch.message')} />
+        <EmptyState
+          icon="search"
+          title={t('facts.noMatch.title')}
+          message={t('facts.noMatch.message')}
+        />
       ) : (
         <List
           data={items}
@@ -69,7 +73,11 @@ export function IdentityScreen(): ReactElement {
       {facts.length > 0 ? (
         <FactList facts={facts} />
       ) : isReady ? (
-        <EmptyState icon="user-check" title={t('facts.empty.title')} message={t('facts.empty.message')}>
+        <EmptyState
+          icon="user-check"
+          title={t('facts.empty.title')}
+          message={t('facts.empty.message')}
+        >
           <Button label={t('debrief.new')} onPress={() => router.push('/debrief/new')} />
         </EmptyState>
       ) : (

@@ -54,7 +54,10 @@ export function ConnectCalendarScreen(): ReactElement {
     <Screen
       offlineDetail={t('calendar.offline')}
       header={
-        <PageHeader leave="close" title={t(accountId ? 'calendar.reconnectTitle' : 'calendar.title')} />
+        <PageHeader
+          leave="close"
+          title={t(accountId ? 'calendar.reconnectTitle' : 'calendar.title')}
+        />
       }
       footer={
         <>
@@ -80,7 +83,12 @@ export function ConnectCalendarScreen(): ReactElement {
       <FormField {...verbatim} name="url" label={t(`calendar.address.${kind}`)} inputMode="url" />
       {kind === 'caldav' && (
         <>
-          <FormField {...verbatim} name="username" label={t('calendar.username')} inputMode="email" />
+          <FormField
+            {...verbatim}
+            name="username"
+            label={t('calendar.username')}
+            inputMode="email"
+          />
           <FormField
             {...verbatim}
             secureTextEntry

@@ -8,6 +8,7 @@ import { ContactPicker } from '@/components/ContactPicker';
 import { DiscardGuard } from '@/components/DiscardGuard';
 import { FormField } from '@/components/FormField';
 import { PageHeader } from '@/components/Headers';
+import { IconButton } from '@/components/IconButton';
 import { MissingScreen } from '@/components/MissingScreen';
 import { Screen } from '@/components/Screen';
 import { useNow } from '@/hooks/use-now';
@@ -70,7 +71,12 @@ function Form({ meeting }: { meeting?: Meeting }): ReactElement {
         control={control}
         name="attendeeContactIds"
         render={({ field: { value, onChange } }) => (
-          <ContactPicker several label={t('meetings.attendees')} value={value} onChange={onChange} />
+          <ContactPicker
+            multiple
+            label={t('meetings.attendees')}
+            value={value}
+            onChange={onChange}
+          />
         )}
       />
       <FormField

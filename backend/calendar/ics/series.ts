@@ -65,7 +65,9 @@ function plannedInstances(event: CalendarEvent, index: number, period: Period): 
   const rules = event.all('RRULE').filter(({ value }) => value !== '');
   const extra = event.spans('RDATE');
   if (rules.length + extra.length === 0) return [{ key: index, start, event }];
-  const starts = rules.length ? rules.flatMap(({ value }) => repeat(value, start, period)) : [start];
+  const starts = rules.length
+    ? rules.flatMap(({ value }) => repeat(value, start, period))
+    : [start];
   return [...starts.map((each) => ({ start: each })), ...extra].map((span) => ({
     ...span,
     key: keyOf(span.start),

@@ -39,7 +39,8 @@ function zoneOfPath(id: string): Zone | undefined {
 
 /** Outlook's labels: "(UTC+01:00) Amsterdam, Berlin, Bern". */
 function zoneOfLabel(label: string): Zone | undefined {
-  const [, hours, minutes, places = ''] = /(?:UTC|GMT)([+-]\d\d)[:.]?(\d\d)\)?(.*)/.exec(label) ?? [];
+  const [, hours, minutes, places = ''] =
+    /(?:UTC|GMT)([+-]\d\d)[:.]?(\d\d)\)?(.*)/.exec(label) ?? [];
   const cities = places.split(',').map((city) => `/${city.trim().replaceAll(' ', '_')}`);
   const ofCity = Intl.supportedValuesOf('timeZone').find((zone) =>
     cities.some((city) => zone.endsWith(city)),

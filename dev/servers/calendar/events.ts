@@ -22,13 +22,26 @@ export const ownEvents: SampleEvent[] = [
   { title: 'Audit scoping', day: -17, time: '11:00', guests: [priya] },
   { title: 'Offsite planning', day: -2, time: '15:00', guests: [amira] },
   { title: 'Term sheet call', day: -1, time: '16:00', minutes: 30, guests: [marc] },
-  { title: 'Weekly check-in', day: -21, time: '09:00', minutes: 30, rule: 'FREQ=WEEKLY', guests: [tom] },
+  {
+    title: 'Weekly check-in',
+    day: -21,
+    time: '09:00',
+    minutes: 30,
+    rule: 'FREQ=WEEKLY',
+    guests: [tom],
+  },
   { title: 'Budget review', day: 0, time: '10:30', location: 'Boardroom', guests: [amira, tom] },
   { title: 'Contract walk-through', day: 0, time: '14:00', location: 'Video call', guests: [marc] },
   { title: 'Board pack', day: 0, time: '16:30', minutes: 90 },
   { title: 'Auditor introduction', day: 1, time: '11:00', guests: [priya, auditor] },
   { title: 'Budget sign-off', day: 1, time: '15:00', location: 'Helvane Capital', guests: [amira] },
-  { title: 'Lunch on the grid bill', day: 4, time: '12:30', location: 'Café Nord', guests: [jonas] },
+  {
+    title: 'Lunch on the grid bill',
+    day: 4,
+    time: '12:30',
+    location: 'Café Nord',
+    guests: [jonas],
+  },
   { title: 'Lisbon offsite', day: 12, location: 'Lisbon', guests: [amira, priya, tom] },
 ];
 

@@ -29,7 +29,8 @@ export async function startCalendarHost(port = 0): Promise<CalendarHost> {
   const published = { status: 200, body: calendarFile() };
   const front = createServer(loopbackCertificate(), (request, response) => {
     if (request.url !== LINK_PATH) kit.davServer?.emit('request', request, response);
-    else response.writeHead(published.status, { 'content-type': 'text/calendar' }).end(published.body);
+    else
+      response.writeHead(published.status, { 'content-type': 'text/calendar' }).end(published.body);
   }).listen(port, '127.0.0.1');
   await once(front, 'listening');
   const ports = { calendar: (front.address() as AddressInfo).port };

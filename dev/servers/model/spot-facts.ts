@@ -8,7 +8,10 @@ const TOPICS: [InferredFact['topic'], RegExp][] = [
   ['role', /\b(is (now )?(the |their )?(head of|C[EFOT]O)|dirige|leitet)\b/i],
   ['language', /\b(speaks?|parle couramment|spricht|spreche) \p{Lu}/u],
   ['birthday', /\b(birthday|anniversaire|Geburtstag)\b/i],
-  ['other', /\b(prefers?|enjoys|loves|has \w+ (children|kids)|préfère|adore|bevorzug[te]|liebt)\b/i],
+  [
+    'other',
+    /\b(prefers?|enjoys|loves|has \w+ (children|kids)|préfère|adore|bevorzug[te]|liebt)\b/i,
+  ],
 ];
 const FIRST_PERSON = /^(I|my|je|j|mon|ma|ich|meine?)\b/i;
 

@@ -1,9 +1,21 @@
 import type { CueCardAnswer, CueCardData } from '@/backend/meetings/cue-task';
 
 const OPENINGS = {
-  commitments: { en: 'Settle what is open on “…”.', fr: 'Faites le point sur « … ».', de: 'Klären Sie den Stand von „…“.' },
-  threads: { en: 'Bring an answer on “…”.', fr: 'Apportez une réponse sur « … ».', de: 'Bringen Sie eine Antwort zu „…“ mit.' },
-  history: { en: 'Pick up from “…”.', fr: 'Reprenez à partir de « … ».', de: 'Knüpfen Sie an „…“ an.' },
+  commitments: {
+    en: 'Settle what is open on “…”.',
+    fr: 'Faites le point sur « … ».',
+    de: 'Klären Sie den Stand von „…“.',
+  },
+  threads: {
+    en: 'Bring an answer on “…”.',
+    fr: 'Apportez une réponse sur « … ».',
+    de: 'Bringen Sie eine Antwort zu „…“ mit.',
+  },
+  history: {
+    en: 'Pick up from “…”.',
+    fr: 'Reprenez à partir de « … ».',
+    de: 'Knüpfen Sie an „…“ an.',
+  },
 };
 
 /** One point for the first record of each kind. */
