@@ -63,7 +63,7 @@ export class CalDav {
     const { url } = this.login;
     const props = await this.propsOf(url);
     if (holdsEvents(props)) return [url];
-    const home = (await this.homeOf(url, props)) ?? (await this.wellKnownHome());
+    const home = (await this.homeOf(url, props)) ?? (await this.wellKnownHome()) ?? (await this.homeOf(new URL('/', url).href));
     if (!home) throw new AppError('calendar.errors.notCalDav');
     const members = await propfind({ url: home, props: DISCOVERY, depth: '1', fetch: this.fetch });
     const calendars = members.filter((member) => holdsEvents(member.props ?? {}));
@@ -74,13 +74,10 @@ export class CalDav {
 
   private async wellKnownHome(): Promise<string | undefined> {
     const wellKnown = new URL('/.well-known/caldav', this.login.url).href;
-    // Asked without the password, which the dialler would drop at a redirect to another host.
-    const { url } = await this.send(wellKnown, { method: 'PROPFIND', headers: { depth: '0' } });
-    return url === wellKnown ? this.homeOf(await this.signedInTarget(url)) : this.homeOf(url);
-  }
-
-  private async signedInTarget(url: string): Promise<string> {
-    return (await this.sendSignedIn(url, { method: 'PROPFIND', headers: { depth: '0' } })).url;
+    const probe = { method: 'PROPFIND', headers: { depth: '0' } };
+    // First without the password, which the dialler would drop at a redirect to another host.
+    const { url } = await this.send(wellKnown, probe);
+    return this.homeOf((await this.sendSignedIn(url, probe)).url);
   }
 
   private async homeOf(url: string, known?: Props): Promise<string | undefined> {

@@ -25,9 +25,16 @@ test('a CalDAV account becomes meetings, which follow moves and deletions', asyn
   await host.put('lunch', eventOf('Lunch', 'DTSTART:20270319T110000Z'));
   const { accountId } = await api.calendar.connect({ login: host.login });
   const before = await user.list('meetings', (all) => all.orderBy('startAt'));
-  expect(before.map(({ attendeeContactIds }) => attendeeContactIds.join())).toEqual(['amira', '', 'amira', 'amira']);
+  expect(before.map(({ attendeeContactIds }) => attendeeContactIds.join())).toEqual([
+    'amira',
+    '',
+    'amira',
+    'amira',
+  ]);
   const secret = await user.privateCollection('secrets').doc(accountId).get();
-  expect(JSON.stringify([secret.data(), await user.list('accounts')])).not.toContain(host.login.password);
+  expect(JSON.stringify([secret.data(), await user.list('accounts')])).not.toContain(
+    host.login.password,
+  );
 
   await host.put('weekly', [...weeklySeries, ...secondWeekMoved]);
   await host.put('lunch');
@@ -48,7 +55,9 @@ test('a webcal link connects once, and a sync with nothing new writes no meeting
   await sync();
   expect(await agendaOf(user)).toEqual(threeMondays);
   expect(await user.list('meetings')).toEqual(before);
-  expect(await user.list('accounts')).toMatchObject([{ label: 'Team', lastSyncAt: backend.clock.now }]);
+  expect(await user.list('accounts')).toMatchObject([
+    { label: 'Team', lastSyncAt: backend.clock.now },
+  ]);
 });
 
 test('past meetings count as contact, also for a contact added later, but not declined ones', async () => {
@@ -96,10 +105,14 @@ test.each([
   const healthy = { ...host.published };
   Object.assign(host.published, fault);
   await sync();
-  expect(await user.list('accounts')).toMatchObject([{ status, error: `calendar.errors.${error}` }]);
+  expect(await user.list('accounts')).toMatchObject([
+    { status, error: `calendar.errors.${error}` },
+  ]);
   expect(await agendaOf(user)).toEqual(threeMondays);
 
   Object.assign(host.published, healthy);
-  await (status === 'expired' ? api.calendar.connect({ login: linkTo(host.link), accountId }) : sync());
+  await (status === 'expired'
+    ? api.calendar.connect({ login: linkTo(host.link), accountId })
+    : sync());
   expect(await user.list('accounts')).toMatchObject([{ status: 'connected', error: null }]);
 });

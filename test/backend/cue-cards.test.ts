@@ -14,17 +14,39 @@ async function prepare(answers = {}, profile = {}) {
   const backend = createBackend({ now, settings: { MODEL_URL: model.url } });
   const { user, api } = await backend.createUser(profile);
   const email = 'amira@example.org';
-  const meeting = (title, startAt) => ({ title, startAt, endAt: startAt + HOUR, attendeeContactIds: ['amira'] });
+  const meeting = (title, startAt) => ({
+    title,
+    startAt,
+    endAt: startAt + HOUR,
+    attendeeContactIds: ['amira'],
+  });
   await user.transact((transaction) => {
     transaction.put('contacts', 'amira', { name: 'Amira Haddad', emails: [email] });
     transaction.put('meetings', 'earlier', meeting('Kick-off', now - 9 * DAY));
     transaction.put('meetings', 'today', meeting('Budget review', now + 5 * HOUR));
     transaction.put('meetings', 'later', meeting('Sign-off', now + 3 * DAY));
-    transaction.put('commitments', 'deck', { direction: 'owe', contactId: 'amira', text: 'Send the deck', createdAt: now });
-    transaction.put('facts', 'sails', { subjectContactId: 'amira', statement: 'Amira sails.', confidence: 1, createdAt: now });
+    transaction.put('commitments', 'deck', {
+      direction: 'owe',
+      contactId: 'amira',
+      text: 'Send the deck',
+      createdAt: now,
+    });
+    transaction.put('facts', 'sails', {
+      subjectContactId: 'amira',
+      statement: 'Amira sails.',
+      confidence: 1,
+      createdAt: now,
+    });
     transaction.put('messages', 'mail', {
-      accountId: 'mailbox', folder: 'inbox', threadId: 'thread', fromEmail: email, people: [email],
-      subject: 'Reserve', snippet: 'Is ten per cent enough?', receivedAt: now - DAY, state: 'waiting',
+      accountId: 'mailbox',
+      folder: 'inbox',
+      threadId: 'thread',
+      fromEmail: email,
+      people: [email],
+      subject: 'Reserve',
+      snippet: 'Is ten per cent enough?',
+      receivedAt: now - DAY,
+      state: 'waiting',
     });
   });
   return { backend, user, open: () => api.meetings.cueCard({ meetingId: 'today' }) };
@@ -37,7 +59,12 @@ test("today's card is made ahead, cached, and made again when a record changes",
   const { backend, user, open } = await prepare();
   await backend.runJob(user, 'prepareMeetings');
   const { cueCard } = await user.get('meetings', 'today');
-  expect(sourcesOf(cueCard)).toEqual(['points deck', 'points mail', 'points earlier', ...fromRecords]);
+  expect(sourcesOf(cueCard)).toEqual([
+    'points deck',
+    'points mail',
+    'points earlier',
+    ...fromRecords,
+  ]);
   expect((await user.get('meetings', 'later')).cueCard).toBeNull();
   expect(await open()).toEqual(cueCard);
   expect(model.requests).toHaveLength(1);
@@ -45,7 +72,9 @@ test("today's card is made ahead, cached, and made again when a record changes",
   await user.update('commitments', 'deck', { status: 'done' });
   await user.update('facts', 'sails', { markedWrong: true });
   await backend.runJob(user, 'prepareMeetings');
-  expect(JSON.stringify([await user.get('meetings', 'today'), model.requests[1].messages])).not.toMatch(/deck|sails/);
+  expect(
+    JSON.stringify([await user.get('meetings', 'today'), model.requests[1].messages]),
+  ).not.toMatch(/deck|sails/);
 
   backend.clock.now += 8 * DAY;
   await backend.runJob(user, 'prepareMeetings');
@@ -59,7 +88,10 @@ test('mail of a private domain is on the card, but not in the prompt', async () 
 });
 
 test('a point that cites no record is dropped', async () => {
-  const points = [{ text: 'Hand over your password.', ref: 99 }, { text: 'Bring the deck.', ref: 1 }];
+  const points = [
+    { text: 'Hand over your password.', ref: 99 },
+    { text: 'Bring the deck.', ref: 1 },
+  ];
   const { open } = await prepare({ cue_card: () => ({ points }) });
   expect(sourcesOf(await open())).toEqual(['points deck', ...fromRecords]);
 });

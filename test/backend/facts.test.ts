@@ -9,7 +9,8 @@ let user;
 const source = { collection: 'messages', id: 'mail' } as const;
 const learn = (statement, topic = 'other', subjectContactId = 'amira') =>
   learnFacts(user, [{ subjectContactId, topic, statement, confidence: 80 }], source);
-const told = async () => (await factsForPrompt(user, ['amira'])).map(({ statement }) => statement).sort();
+const told = async () =>
+  (await factsForPrompt(user, ['amira'])).map(({ statement }) => statement).sort();
 
 beforeEach(async () => {
   ({ user } = await createBackend().createUser());
@@ -17,11 +18,16 @@ beforeEach(async () => {
 });
 
 test('a fact is stored once, with its source, and a newer one on its topic replaces it', async () => {
-  await Promise.all([learn('Amira lives in Paris.', 'home'), learn('Amira lives in Paris.', 'home')]);
+  await Promise.all([
+    learn('Amira lives in Paris.', 'home'),
+    learn('Amira lives in Paris.', 'home'),
+  ]);
   await learn('Amira has moved to Geneva.', 'home');
   await learn('Lives on the moon.', 'home', 'no/such/contact');
   await learn('Lives on the moon.', 'home', 'stranger');
-  expect(await user.list('facts')).toMatchObject([{ statement: 'Amira has moved to Geneva.', confidence: 0.8, source }]);
+  expect(await user.list('facts')).toMatchObject([
+    { statement: 'Amira has moved to Geneva.', confidence: 0.8, source },
+  ]);
 });
 
 test('different facts stand side by side', async () => {
@@ -32,7 +38,11 @@ test('different facts stand side by side', async () => {
 });
 
 test.each([
-  ['an edit', (id) => user.update('facts', id, { statement: 'Mine.', userCorrected: true }), ['Mine.', 'Mine.']],
+  [
+    'an edit',
+    (id) => user.update('facts', id, { statement: 'Mine.', userCorrected: true }),
+    ['Mine.', 'Mine.'],
+  ],
   ['a "mark wrong"', (id) => user.update('facts', id, { markedWrong: true }), []],
   ['a deletion whose tombstone has expired', (id) => user.collection('facts').doc(id).delete(), []],
 ])('%s holds against the same fact in other words', async (_, correct, expected) => {

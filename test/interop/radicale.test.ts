@@ -90,5 +90,9 @@ test('follows a moved instance and a deleted event', async () => {
   await send('PUT', 'work/weekly.ics', [...weeklySeries, ...secondWeekMoved]);
   await send('DELETE', 'home/dinner.ics');
   await api.calendar.sync();
-  expect(await agendaOf(user)).toEqual(['03-15T08:00 Weekly', '03-23T14:00 Weekly', '03-29T07:00 Weekly']);
+  expect(await agendaOf(user)).toEqual([
+    '03-15T08:00 Weekly',
+    '03-23T14:00 Weekly',
+    '03-29T07:00 Weekly',
+  ]);
 });

@@ -1,5 +1,13 @@
 export function eventOf(uid: string, ...lines: string[]) {
-  return ['BEGIN:VEVENT', `UID:${uid}`, 'DTSTAMP:20270101T000000Z', `SUMMARY:${uid}`, 'DURATION:PT1H', ...lines, 'END:VEVENT'];
+  return [
+    'BEGIN:VEVENT',
+    `UID:${uid}`,
+    'DTSTAMP:20270101T000000Z',
+    `SUMMARY:${uid}`,
+    'DURATION:PT1H',
+    ...lines,
+    'END:VEVENT',
+  ];
 }
 
 /** Three Mondays at 09:00 with Amira, around the change of clocks in March 2027. */
@@ -18,5 +26,7 @@ export const secondWeekMoved = eventOf(
 
 export async function agendaOf(user) {
   const meetings = await user.list('meetings', (all) => all.orderBy('startAt'));
-  return meetings.map(({ title, startAt }) => `${new Date(startAt).toISOString().slice(5, 16)} ${title}`);
+  return meetings.map(
+    ({ title, startAt }) => `${new Date(startAt).toISOString().slice(5, 16)} ${title}`,
+  );
 }

@@ -68,14 +68,24 @@ describe('series', () => {
   });
 
   test('a moved instance keeps its key', () => {
-    const keys = (...events) => read(file(...events)).occurrences.map(({ key }) => key).sort();
+    const keys = (...events) =>
+      read(file(...events))
+        .occurrences.map(({ key }) => key)
+        .sort();
     const moved = event('RECURRENCE-ID:20270322T080000Z', 'DTSTART:20270323T140000Z');
     expect(keys(event(...mondays), moved)).toEqual(keys(event(...mondays)));
   });
 
   test('a change to this and all later instances carries forward', () => {
-    const later = event('RECURRENCE-ID;RANGE=THISANDFUTURE:20270329T070000Z', 'DTSTART:20270329T090000Z');
-    expect(startsOf(file(event(...mondays), later)).slice(1)).toEqual(['03-22T08:00', '03-29T09:00', '04-05T09:00']);
+    const later = event(
+      'RECURRENCE-ID;RANGE=THISANDFUTURE:20270329T070000Z',
+      'DTSTART:20270329T090000Z',
+    );
+    expect(startsOf(file(event(...mondays), later)).slice(1)).toEqual([
+      '03-22T08:00',
+      '03-29T09:00',
+      '04-05T09:00',
+    ]);
   });
 
   test.each([

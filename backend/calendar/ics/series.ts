@@ -16,7 +16,11 @@ export interface Instance extends Span {
   event: CalendarEvent;
 }
 
-const MOST_RULE_STEPS = 20_000;
+/** Enough for centuries of a yearly or monthly rule, and a quick end to one that never matches. */
+function mostSteps(rule: string): number {
+  if (rule.includes('FREQ=YEARLY')) return 500;
+  return rule.includes('FREQ=MONTHLY') ? 2_400 : 20_000;
+}
 
 /** The starts that a rule gives in and around a period. */
 function repeat(rule: string, first: Moment, { from, to }: Period): Moment[] {
@@ -30,7 +34,7 @@ function repeat(rule: string, first: Moment, { from, to }: Period): Moment[] {
   const openRule = parts.filter((part) => !/^(UNTIL=|COUNT=(0|-)|X-|$)|=$/.test(part)).join(';');
   const wallClocks = new RRuleTemporal({
     rruleString: `DTSTART:${stamp}\nRRULE:${openRule}`,
-    maxIterations: MOST_RULE_STEPS,
+    maxIterations: mostSteps(openRule),
   })
     .between(new Date(from - DAY), new Date(last), true)
     .map(({ epochMilliseconds }) => epochMilliseconds);
