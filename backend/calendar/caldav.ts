@@ -63,7 +63,10 @@ export class CalDav {
     const { url } = this.login;
     const props = await this.propsOf(url);
     if (holdsEvents(props)) return [url];
-    const home = (await this.homeOf(url, props)) ?? (await this.wellKnownHome()) ?? (await this.homeOf(new URL('/', url).href));
+    const home =
+      (await this.homeOf(url, props)) ??
+      (await this.wellKnownHome()) ??
+      (await this.homeOf(new URL('/', url).href));
     if (!home) throw new AppError('calendar.errors.notCalDav');
     const members = await propfind({ url: home, props: DISCOVERY, depth: '1', fetch: this.fetch });
     const calendars = members.filter((member) => holdsEvents(member.props ?? {}));

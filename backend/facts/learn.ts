@@ -2,6 +2,7 @@ import { groupBy } from '@/domain/lists';
 import { recordId, type SourceRef } from '@/types/common';
 import { FACT_CHARACTERS, inferredFactSchema, type InferredFact } from '@/types/fact';
 
+import { inTurn } from '../in-turn';
 import { derivedId } from '../keys';
 import type { UserScope } from '../records/user-scope';
 import { isSameFact, traceFact, type Trace } from './traces';
@@ -29,7 +30,11 @@ export async function learnFacts(
     .filter(({ subjectContactId }) => recordId.nullable().safeParse(subjectContactId).success)
     .slice(0, MOST_PER_SOURCE);
   const bySubject = groupBy(usable, ({ subjectContactId }) => subjectContactId);
-  await Promise.all([...bySubject].map(([id, own]) => learnAbout(user, id, own, source)));
+  await Promise.all(
+    [...bySubject].map(([id, own]) =>
+      inTurn(`${user.uid}/facts/${id}`, () => learnAbout(user, id, own, source)),
+    ),
+  );
 }
 
 function learnAbout(

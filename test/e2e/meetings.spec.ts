@@ -5,10 +5,22 @@ import { formatterFor } from '@/domain/format';
 
 import { expect, stackPorts, test } from './fixtures';
 
-test.beforeEach(({ user }) => user.put('contacts', 'amira', { name: 'Amira Haddad', emails: ['amira@example.org'] }));
+test.beforeEach(({ user }) =>
+  user.put('contacts', 'amira', { name: 'Amira Haddad', emails: ['amira@example.org'] }),
+);
 
-test('a connected calendar gives cue cards, which open offline and lead to their sources', async ({ page, context, user, open }) => {
-  await user.put('commitments', 'budget', { direction: 'owed', contactId: 'amira', text: 'Sign the budget', createdAt: Date.now() });
+test('a connected calendar gives cue cards, which open offline and lead to their sources', async ({
+  page,
+  context,
+  user,
+  open,
+}) => {
+  await user.put('commitments', 'budget', {
+    direction: 'owed',
+    contactId: 'amira',
+    text: 'Sign the budget',
+    createdAt: Date.now(),
+  });
   const { url, username, password } = calendarLogin(stackPorts);
   const connect = page.getByRole('button', { name: 'Connect', exact: true });
   await open('/meetings');
@@ -51,16 +63,28 @@ test('a meeting is added by hand, renamed and deleted', async ({ page, user, ope
   await page.getByRole('button', { name: 'Edit meeting' }).click();
   await page.getByRole('textbox', { name: 'Title' }).fill('Lunch');
   await page.getByRole('button', { name: 'Save' }).click();
-  await expect.poll(() => user.list('meetings')).toMatchObject([{ title: 'Lunch', attendeeContactIds: ['amira'] }]);
+  await expect
+    .poll(() => user.list('meetings'))
+    .toMatchObject([{ title: 'Lunch', attendeeContactIds: ['amira'] }]);
 
   await page.getByRole('button', { name: 'Edit meeting' }).click();
   await page.getByRole('button', { name: 'Delete' }).click();
   await expect(page.getByRole('heading', { name: 'No meetings ahead' })).toBeVisible();
 });
 
-test('acceptance 7: a debrief, begun offline, saves a commitment that is owed by Friday', async ({ page, context, user, open }) => {
+test('acceptance 7: a debrief, begun offline, saves a commitment that is owed by Friday', async ({
+  page,
+  context,
+  user,
+  open,
+}) => {
   const startAt = Date.now() - 2 * HOUR;
-  await user.put('meetings', 'review', { title: 'Budget review', startAt, endAt: startAt + HOUR, attendeeContactIds: ['amira'] });
+  await user.put('meetings', 'review', {
+    title: 'Budget review',
+    startAt,
+    endAt: startAt + HOUR,
+    attendeeContactIds: ['amira'],
+  });
   const read = page.getByRole('button', { name: 'Find notes and commitments' });
   await open('/debriefs');
   await page.getByRole('button', { name: 'Debrief, Budget review' }).click();
@@ -75,7 +99,9 @@ test('acceptance 7: a debrief, begun offline, saves a commitment that is owed by
   await context.setOffline(false);
   await page.getByRole('button', { name: /I'll send the deck/ }).click();
   await read.click();
-  await expect(page.getByRole('checkbox', { name: 'Send the deck, I owe · Amira Haddad · Friday' })).toBeChecked();
+  await expect(
+    page.getByRole('checkbox', { name: 'Send the deck, I owe · Amira Haddad · Friday' }),
+  ).toBeChecked();
   await page.getByRole('checkbox', { name: 'The room was cold.' }).click();
   await page.getByRole('button', { name: 'Edit, Send the deck' }).click();
   await page.getByRole('textbox', { name: 'Wording' }).fill('Send the budget deck');
@@ -94,14 +120,25 @@ test('acceptance 7: a debrief, begun offline, saves a commitment that is owed by
   await expect(page.getByText('Send the budget deck')).toBeVisible();
 });
 
-test('acceptance 10: an edited fact is marked as corrected and shows after a restart', async ({ page, user, open }) => {
-  const inferred = { subjectContactId: 'amira', topic: 'home', statement: 'Lives in Paris.', confidence: 70 } as const;
+test('acceptance 10: an edited fact is marked as corrected and shows after a restart', async ({
+  page,
+  user,
+  open,
+}) => {
+  const inferred = {
+    subjectContactId: 'amira',
+    topic: 'home',
+    statement: 'Lives in Paris.',
+    confidence: 70,
+  } as const;
   await learnFacts(user, [inferred], { collection: 'contacts', id: 'amira' });
   await open('/identity');
   await page.getByRole('button', { name: 'Edit, Lives in Paris.' }).click();
   await page.getByRole('textbox', { name: 'What is true' }).fill('Lives in Geneva.');
   await page.getByRole('button', { name: 'Save' }).click();
-  await expect.poll(() => user.list('facts')).toMatchObject([{ statement: 'Lives in Geneva.', userCorrected: true }]);
+  await expect
+    .poll(() => user.list('facts'))
+    .toMatchObject([{ statement: 'Lives in Geneva.', userCorrected: true }]);
 
   await page.reload();
   await expect(page.getByText('Lives in Geneva.')).toBeVisible();

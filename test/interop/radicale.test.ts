@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 
 import { dial } from '@/backend/dialler/dial';
 import { calendarFile } from '@/dev/servers/calendar/events';
@@ -54,7 +54,7 @@ delay = 0
 [storage]
 filesystem_folder = ${folder}/collections`;
   radicale = startProgram('radicale', ['radicale', '--config', fileWith('config', config)], {});
-  await expect.poll(() => send('MKCALENDAR', 'work/').then(() => 'made')).toBe('made');
+  await vi.waitFor(() => send('MKCALENDAR', 'work/'), { timeout: 60_000, interval: 200 });
   await send('MKCALENDAR', 'home/');
   await send('MKCALENDAR', 'empty/');
   await send('PUT', 'work/weekly.ics', weeklySeries);

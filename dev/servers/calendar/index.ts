@@ -35,21 +35,25 @@ export async function startCalendarHost(port = 0): Promise<CalendarHost> {
   await once(front, 'listening');
   const ports = { calendar: (front.address() as AddressInfo).port };
 
+  async function send(method: string, resource: string, lines?: string[]): Promise<void> {
+    const response = await fetch(`${kit.davUrl}/dav/calendars/${username}/work/${resource}`, {
+      method,
+      headers: {
+        authorization: `Basic ${btoa(`${username}:${password}`)}`,
+        'content-type': 'text/calendar',
+      },
+      body: lines && calendarFile(...lines),
+    });
+    if (!response.ok)
+      throw new Error(`The dev calendar answered ${method} with ${response.status}`);
+  }
+
+  await send('MKCALENDAR', '');
   return {
     login: calendarLogin(ports),
     link: calendarLink(ports),
     published,
-    async put(name, lines) {
-      const response = await fetch(`${kit.davUrl}/dav/calendars/${username}/default/${name}.ics`, {
-        method: lines ? 'PUT' : 'DELETE',
-        headers: {
-          authorization: `Basic ${btoa(`${username}:${password}`)}`,
-          'content-type': 'text/calendar',
-        },
-        body: lines && calendarFile(...lines),
-      });
-      if (!response.ok) throw new Error(`The dev calendar refused ${name}: ${response.status}`);
-    },
+    put: (name, lines) => send(lines ? 'PUT' : 'DELETE', `${name}.ics`, lines),
     async stop() {
       front.close().closeAllConnections();
       await kit.stop();
