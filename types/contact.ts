@@ -43,3 +43,16 @@ export const contacts = defineCollection({
     ],
   },
 });
+
+/** What an address book's export says of one person. */
+export const cardSchema = contactSchema
+  .pick({ emails: true, company: true, notes: true })
+  .extend({ name: contactSchema.shape.name.nullable() });
+export type Card = z.infer<typeof cardSchema>;
+
+/** A card or row that was left out of an import or, for `address`, lost an unusable address. */
+export interface CardProblem {
+  line: number;
+  label: string;
+  reason: 'empty' | 'cutOff' | 'extraCells' | 'address' | 'shortened';
+}

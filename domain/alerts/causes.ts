@@ -1,10 +1,13 @@
-import { DAY } from '@/constants/time';
+import { DAY, HOUR } from '@/constants/time';
 import type { Translate } from '@/locales';
 import type { Alert } from '@/types/alert';
 import type { Commitment } from '@/types/commitment';
 import type { Contact } from '@/types/contact';
 
 import { isOpen } from '../commitments';
+
+/** The longest time between two of the server's checks. */
+export const ALERT_CHECK_GAP_MS = HOUR;
 
 /**
  * The id names the cause. The server and the device work out the same one, so a notification that
