@@ -2,7 +2,7 @@ import type { ImapFlow, MailboxObject } from 'imapflow';
 
 import { DAY } from '@/constants/time';
 import { AppError } from '@/domain/app-error';
-import { handled, HEADER_WINDOW_MS, TEXT_WINDOW_MS, type Triage } from '@/domain/mail/triage';
+import { HEADER_WINDOW_MS, TEXT_WINDOW_MS } from '@/domain/mail/triage';
 import type { SyncedMessage } from '@/types/message';
 
 import type { UserScope } from '../../records/user-scope';
@@ -11,6 +11,7 @@ import { messageRecord, type Folder, type Recipient } from '../message-record';
 import { storeMessages } from '../store-messages';
 import { caughtUp, gapsUpTo, type FolderCursor } from './cursor';
 import { fetchMail } from './fetch-mail';
+import { clearHandledElsewhere } from './handled-elsewhere';
 
 const MAILS_PER_PAGE = 400;
 const TEXTS_PER_PAGE = 100;
@@ -21,6 +22,11 @@ export interface OpenMailbox extends Recipient {
   imap: ImapFlow;
   /** The IMAP server's name. */
   host: string;
+}
+
+interface Page {
+  mails: { uid: number; record: SyncedMessage }[];
+  highestUidLeft: number;
 }
 
 function numberingOf({ host }: OpenMailbox, { path, uidValidity }: MailboxObject): string {
@@ -59,8 +65,8 @@ export class FolderSync {
       numberingOf(mailbox, opened),
       await nextUidOf(mailbox.imap, opened),
     );
-    const sync = new FolderSync(mailbox, folder, path, cursor);
-    await sync.noticeHandledElsewhere();
+    const watched = await clearHandledElsewhere(mailbox.user, mailbox.imap, cursor.watched);
+    const sync = new FolderSync(mailbox, folder, path, { ...cursor, watched });
     await sync.findPending();
     return sync;
   }
@@ -69,8 +75,7 @@ export class FolderSync {
     return this.pending.length;
   }
 
-  /** Fetches and stores the next page, and moves the cursor, which the caller then saves. */
-  async nextPage(): Promise<SyncedMessage[]> {
+  async fetchPage(): Promise<Page> {
     const { mailbox, folder } = this;
     const { imap, user } = mailbox;
     const opened = await imap.mailboxOpen(this.path, { readOnly: true });
@@ -79,25 +84,36 @@ export class FolderSync {
 
     const now = user.server.now();
     const { recent, older } = this.takePage();
-    const fetched = [
+    const mails = [
       ...(await fetchMail(imap, recent, { withText: true, now })),
       ...(await fetchMail(imap, older, { withText: false, now })),
     ].map(({ uid, ...mail }) => ({
       uid,
       record: messageRecord({ ...mail, folder }, mailbox, now),
     }));
+    return { mails, highestUidLeft: this.pending.at(-1) ?? 0 };
+  }
+
+  /** Moves the cursor past the page. The caller saves it. */
+  async storePage({ mails, highestUidLeft }: Page): Promise<SyncedMessage[]> {
+    const { user, accountId } = this.mailbox;
     const stored = await storeMessages(
       user,
-      mailbox.accountId,
-      fetched.map(({ record }) => record),
+      accountId,
+      mails.map(({ record }) => record),
     );
 
     const open = new Set(stored.filter(({ state }) => state !== 'handled').map(({ id }) => id));
     const watched = { ...this.cursor.watched };
-    for (const { uid, record } of fetched) {
+    for (const { uid, record } of mails) {
       if (record.state !== 'handled' && open.has(record.id)) watched[uid] = record.id;
     }
-    this.advance(recent.length + older.length, Object.entries(watched).slice(-MOST_WATCHED));
+    this.cursor = {
+      ...this.cursor,
+      gaps: gapsUpTo(this.cursor.gaps, highestUidLeft),
+      fetched: this.cursor.fetched + mails.length,
+      watched: Object.fromEntries(Object.entries(watched).slice(-MOST_WATCHED)),
+    };
     return stored;
   }
 
@@ -114,7 +130,7 @@ export class FolderSync {
       });
     this.pending = (await within(HEADER_WINDOW_MS)).sort((one, other) => one - other);
     this.recent = new Set(await within(TEXT_WINDOW_MS));
-    this.advance(0, Object.entries(this.cursor.watched));
+    this.cursor = { ...this.cursor, gaps: gapsUpTo(this.cursor.gaps, this.pending.at(-1) ?? 0) };
   }
 
   private takePage(): { recent: number[]; older: number[] } {
@@ -128,39 +144,5 @@ export class FolderSync {
       page[this.recent.has(uid) ? 'recent' : 'older'].push(uid);
     }
     return page;
-  }
-
-  private advance(fetched: number, watched: [string, string][]): void {
-    this.cursor = {
-      ...this.cursor,
-      gaps: gapsUpTo(this.cursor.gaps, this.pending.at(-1) ?? 0),
-      fetched: this.cursor.fetched + fetched,
-      watched: Object.fromEntries(watched),
-    };
-  }
-
-  /** Clears what the user has answered, archived or deleted in another mail program. */
-  private async noticeHandledElsewhere(): Promise<void> {
-    const { imap, user } = this.mailbox;
-    const watched = { ...this.cursor.watched };
-    const uids = Object.keys(watched).map(Number);
-    if (uids.length === 0) return;
-    const present = new Set(await searchUids(imap, { uid: uids.join(), deleted: false }));
-    const answered = new Set(await searchUids(imap, { uid: uids.join(), answered: true }));
-
-    const cleared = new Map<string, Triage>();
-    for (const [uid, id] of Object.entries(watched)) {
-      const isAnswered = answered.has(Number(uid));
-      if (present.has(Number(uid)) && !isAnswered) continue;
-      cleared.set(id, handled(isAnswered ? 'replied' : 'filed'));
-      delete watched[uid];
-    }
-    if (cleared.size === 0) return;
-    await user.transact(async (transaction) => {
-      for (const { id, state } of await transaction.getMany('messages', cleared.keys())) {
-        if (state !== 'handled') transaction.update('messages', id, { ...cleared.get(id) });
-      }
-    });
-    this.cursor = { ...this.cursor, watched };
   }
 }

@@ -1,8 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { MINUTE } from '@/constants/time';
+import type { SyncedMessage } from '@/types/message';
 
 import { markFailed, markSynced } from '../../accounts/status';
+import { learnFromMail } from '../../contacts/from-mail';
 import { inTurn } from '../../in-turn';
 import type { UserScope } from '../../records/user-scope';
 import { credentialsOf } from '../credentials';
@@ -34,6 +36,16 @@ function saveProgress({ user, accountId }: OpenMailbox, folders: FolderSync[]): 
   });
 }
 
+/** The cursor is saved last, so that a sync which stops in between hands the page on again. */
+async function handOn(
+  mailbox: OpenMailbox,
+  messages: SyncedMessage[],
+  folders: FolderSync[],
+): Promise<void> {
+  await learnFromMail(mailbox.user, messages);
+  await saveProgress(mailbox, folders);
+}
+
 async function syncFolders(mailbox: OpenMailbox, stopAt: number): Promise<number | null> {
   const { user, imap, accountId } = mailbox;
   const stored = ((await cursorDocument(user, accountId).get()).data() ?? {}) as Cursor;
@@ -46,12 +58,16 @@ async function syncFolders(mailbox: OpenMailbox, stopAt: number): Promise<number
   if (progressOf(folders) === null && !isDeepStrictEqual(stored, cursorOf(folders)))
     await saveProgress(mailbox, folders);
 
+  // A page is fetched while the one before it is written.
+  let writeLast = (): Promise<void> => Promise.resolve();
   do {
     for (const folder of folders.filter(({ left }) => left > 0)) {
-      await folder.nextPage();
-      await saveProgress(mailbox, folders);
+      const writing = writeLast();
+      const [page] = await Promise.all([folder.fetchPage().finally(() => writing), writing]);
+      writeLast = async () => handOn(mailbox, await folder.storePage(page), folders);
     }
   } while (progressOf(folders) !== null && performance.now() < stopAt);
+  await writeLast();
   return progressOf(folders);
 }
 
