@@ -1,4 +1,4 @@
-import type { AddressObject, ParsedMail } from 'mailparser';
+import type { AddressObject, ParsedMail, simpleParser } from 'mailparser';
 
 import { automaticHeaders, automaticKindOf } from '@/domain/mail/automatic';
 import { withoutQuotation } from '@/domain/mail/quotation';
@@ -55,10 +55,12 @@ async function textOf({ text, html }: ParsedMail): Promise<string> {
   return htmlToText(html);
 }
 
+let parser: Promise<{ simpleParser: typeof simpleParser }> | undefined;
+
 /** Reads a whole message, its start, or only its headers. */
 export async function parseMail(source: Buffer): Promise<Mail> {
-  const { simpleParser } = await import('mailparser');
-  const parsed = await simpleParser(source, {
+  const library = await (parser ??= import('mailparser'));
+  const parsed = await library.simpleParser(source, {
     skipHtmlToText: true,
     skipTextToHtml: true,
     keepCidLinks: true,

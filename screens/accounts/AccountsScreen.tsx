@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
@@ -10,8 +11,8 @@ import { Screen } from '@/components/Screen';
 import { Spinner } from '@/components/Spinner';
 import { useMailSync } from '@/hooks/use-mail-sync';
 import { useIsReady, useRecords } from '@/hooks/use-records';
-import { useOnline } from '@/hooks/use-runtime';
-import { useText } from '@/hooks/use-text';
+import { useOnline, useTrpc } from '@/hooks/use-runtime';
+import { useErrorToast, useText } from '@/hooks/use-text';
 import type { Account } from '@/types/account';
 
 import { AccountCard } from './AccountCard';
@@ -25,12 +26,30 @@ function mailboxesFirst(one: Account, other: Account): number {
   return other.kind.localeCompare(one.kind) || one.label.localeCompare(other.label);
 }
 
-export function AccountsScreen(): ReactElement {
+function SyncButton(): ReactElement {
   const t = useText();
   const online = useOnline();
+  const { syncMail, isSyncing } = useMailSync();
+  const calendars = useMutation(
+    useTrpc().calendar.sync.mutationOptions({ onError: useErrorToast() }),
+  );
+  return (
+    <IconButton
+      icon="refresh-cw"
+      label={t('accounts.syncNow')}
+      disabled={!online || isSyncing || calendars.isPending}
+      onPress={() => {
+        syncMail();
+        calendars.mutate();
+      }}
+    />
+  );
+}
+
+export function AccountsScreen(): ReactElement {
+  const t = useText();
   const isReady = useIsReady('accounts');
   const accounts = [...useRecords('accounts')].sort(mailboxesFirst);
-  const { syncMail, isSyncing } = useMailSync();
   const [leavingId, setLeavingId] = useState<string | null>(null);
   const leaving = accounts.find(({ id }) => id === leavingId);
   const hasAccounts = accounts.length > 0;
@@ -38,18 +57,7 @@ export function AccountsScreen(): ReactElement {
   return (
     <Screen
       offlineDetail={t('accounts.needsConnection')}
-      header={
-        <PageHeader title={t('accounts.title')}>
-          {hasAccounts && (
-            <IconButton
-              icon="refresh-cw"
-              label={t('accounts.syncNow')}
-              disabled={!online || isSyncing}
-              onPress={syncMail}
-            />
-          )}
-        </PageHeader>
-      }
+      header={<PageHeader title={t('accounts.title')}>{hasAccounts && <SyncButton />}</PageHeader>}
     >
       {accounts.map((account) => (
         <AccountCard

@@ -5,7 +5,7 @@ import { devMailServers } from '@/dev/servers/mailbox/login';
 import { startMailHost } from '@/dev/servers/mailbox/mail-host';
 
 export const ADDRESS = 'alex@example.com';
-export const MAIL_PASSWORD = 'a mailbox password';
+export const MAIL_PASSWORD = 'mailbox-password';
 
 /** A plain message from Jonas to `ADDRESS`. Any other field is a header; null leaves one out. */
 export function rawMail({ text = 'Hello', at = Date.now(), ...given } = {}) {

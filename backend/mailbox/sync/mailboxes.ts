@@ -4,6 +4,7 @@ import { MINUTE } from '@/constants/time';
 import type { SyncedMessage } from '@/types/message';
 
 import { markFailed, markSynced } from '../../accounts/status';
+import { suggestFromMail } from '../../commitments/from-mail';
 import { learnFromMail } from '../../contacts/from-mail';
 import { inTurn } from '../../in-turn';
 import type { UserScope } from '../../records/user-scope';
@@ -43,6 +44,7 @@ async function handOn(
   folders: FolderSync[],
 ): Promise<void> {
   await learnFromMail(mailbox.user, messages);
+  await suggestFromMail(mailbox.user, messages);
   await saveProgress(mailbox, folders);
 }
 

@@ -1,9 +1,10 @@
 import MailComposer from 'nodemailer/lib/mail-composer';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 
 import { syncMailboxes } from '@/backend/mailbox/sync/mailboxes';
 import { MEGABYTE } from '@/constants/limits';
 import { DAY, HOUR, MINUTE } from '@/constants/time';
+import { listen } from '@/dev/servers/listen';
 
 import { rawMail } from '../../support/mailbox';
 import { withLinkedMailbox } from './setup';
@@ -113,6 +114,26 @@ test.each([
   server.settings.MAIL_TIMEOUT_SECONDS = 30;
   await sync();
   expect(await messages()).toHaveLength(1);
+});
+
+test('time spent on a slow model is not taken for a silent mail server', async () => {
+  let asked = 0;
+  const model = await listen((_request, response) => {
+    asked++;
+    setTimeout(() => response.writeHead(400).end(), 5_000);
+  });
+  onTestFinished(model.stop);
+  const { server, mailbox, sync, account, messages } = await withLinkedMailbox({
+    settings: { MODEL_URL: model.url },
+  });
+  mailbox.addSent({ text: "I'll send the deck tomorrow." });
+  for (let count = 0; count < 9; count++) mailbox.addSent();
+  for (let count = 0; count < 101; count++) mailbox.receive();
+  server.settings.MAIL_TIMEOUT_SECONDS = 4;
+  await sync();
+  expect(asked).toBe(1);
+  expect(await account()).toMatchObject({ status: 'connected' });
+  expect(await messages()).toHaveLength(111);
 });
 
 test('a 30 MB message gives its text and the names of its files, without being downloaded', async () => {
