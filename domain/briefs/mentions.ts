@@ -27,7 +27,7 @@ export function mentionFinder(contacts: ContactNames[]): (signal: SignalItem) =>
   const names = contacts.flatMap(([contactId, name, company]) => {
     const person = wordsOf(name);
     const firm = keyOf(wordsOf(company.replace(LEGAL_FORM, '')));
-    const found: (Mention & { key: string })[] = [];
+    const found: Mention[] = [];
     if (person.length > 1) found.push({ contactId, of: 'person', key: keyOf(person) });
     if (firm.length >= SHORTEST_FIRM) found.push({ contactId, of: 'firm', key: firm });
     return found;

@@ -19,7 +19,8 @@ export type Outcome =
   | 'synced';
 
 /** These open the record's own screen, under a name that says what for. */
-export type Opening = 'open' | 'review' | 'cueCard' | 'openStory' | 'openScenario' | 'check';
+export type Opening =
+  'open' | 'review' | 'cueCard' | 'openContact' | 'openStory' | 'openScenario' | 'check';
 export type Deed = 'done' | 'snooze' | 'chase' | 'track' | 'reply' | 'followUp' | 'debrief';
 
 /** What has become of a record since a brief spoke of it, and what is left to do. */
@@ -48,8 +49,8 @@ const standings: { [Name in CollectionName]?: (record: RecordOf<Name>, times: Ti
     },
     contacts: ({ lastInteractionAt }, { writtenAt }) =>
       (lastInteractionAt ?? 0) > writtenAt
-        ? { outcome: 'inTouch', opening: 'open' }
-        : { deeds: ['followUp'], opening: 'open' },
+        ? { outcome: 'inTouch', opening: 'openContact' }
+        : { deeds: ['followUp'], opening: 'openContact' },
     drafts: ({ status }) =>
       status === 'sent' || status === 'rejected'
         ? { outcome: status, opening: 'open' }

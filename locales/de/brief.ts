@@ -66,6 +66,7 @@ export const brief: typeof english = {
     openScenario: 'Szenario öffnen',
     check: 'Verbindung prüfen',
     done: 'Erledigt',
+    openContact: 'Kontakt öffnen',
   },
   outcome: {
     done: 'Erledigt',
@@ -138,10 +139,8 @@ export const brief: typeof english = {
       clash: 'Das überschneidet sich mit „{{title}}“ um {{time}}.',
       clashWith: 'Das überschneidet sich mit „{{title}}“ um {{time}}, wo Sie {{names}} treffen.',
       alsoClashes: 'Auch da sind Sie doppelt verplant.',
-      restClash_one: 'Bei einem der übrigen gibt es ebenfalls eine Überschneidung.',
-      restClash_other: 'Bei {{count}} der übrigen gibt es ebenfalls Überschneidungen.',
-      youOwe: '{{name}} wartet noch auf etwas von Ihnen: {{text}}.',
-      owedToYou: 'Von {{name}} steht noch etwas aus: {{text}}.',
+      restClash_one: 'Achtung, dort gibt es eine Überschneidung.',
+      restClash_other: 'Achtung, bei {{count}} davon gibt es Überschneidungen.',
       quiet:
         'Mit {{name}} hatten Sie seit {{days}} Tagen keinen Kontakt: eine gute Gelegenheit, wieder anzuknüpfen.',
       total: 'Insgesamt haben Sie {{total}} Termine vor sich, der letzte beginnt um {{time}}.',
@@ -152,10 +151,13 @@ export const brief: typeof english = {
       },
       allDay: '„{{title}}“ steht ganztägig im Kalender.',
       allDayTotal: 'Insgesamt gibt es {{total}} ganztägige Einträge.',
+      selection: 'Auf diese sollten Sie sich einstellen.',
+      rest_one: 'Einen weiteren Termin finden Sie im Kalender.',
+      rest_other: 'Die übrigen {{count}} Termine finden Sie im Kalender.',
     },
     promise: {
       to: {
-        a: 'Sie haben {{name}} etwas zugesagt: {{text}}.',
+        a: '{{name}} wartet noch auf etwas von Ihnen: {{text}}.',
         b: '{{name}} zählt auf Ihre Zusage: {{text}}.',
         c: 'Ihre Zusage an {{name}} ist noch offen: {{text}}.',
       },
@@ -164,8 +166,8 @@ export const brief: typeof english = {
         b: 'Denken Sie bitte daran: {{text}}.',
       },
       from: {
-        a: '{{name}} hat Ihnen etwas zugesagt: {{text}}.',
-        b: 'Eine Zusage von {{name}} steht noch aus: {{text}}.',
+        a: 'Von {{name}} steht noch etwas aus: {{text}}.',
+        b: '{{name}} hat Ihnen Folgendes zugesagt: {{text}}.',
       },
       fromSomeone: 'Darauf warten Sie noch: {{text}}.',
       wasDue: {
@@ -173,10 +175,10 @@ export const brief: typeof english = {
         b: 'Die Frist ist {{when}} abgelaufen.',
       },
       isDue: 'Das ist {{when}} fällig.',
-      overdueTotal: 'Insgesamt sind {{total}} Ihrer Zusagen überfällig.',
-      todayTotal: 'Alles in allem sind heute {{total}} Zusagen fällig.',
-      tomorrowTotal: 'Morgen werden insgesamt {{total}} fällig.',
-      owedTotal: 'Insgesamt sind {{total}} Zusagen an Sie fällig oder überfällig.',
+      overdueTotal: 'Alles in allem sind {{total}} Ihrer Zusagen überfällig.',
+      todayTotal: 'Heute sind {{total}} Zusagen fällig.',
+      tomorrowTotal: 'Morgen werden {{total}} Zusagen fällig.',
+      owedTotal: 'Inzwischen sind {{total}} Zusagen an Sie fällig.',
       openTotal_one: 'Ich behalte eine offene Zusage für Sie im Blick.',
       openTotal_other: 'Ich behalte {{count}} offene Zusagen für Sie im Blick.',
     },
@@ -214,30 +216,37 @@ export const brief: typeof english = {
     relations: {
       intro: {
         a: 'Nun zu Ihren Kontakten.',
-        b: 'Ein Blick auf Ihre Kontakte.',
+        b: 'Weiter mit Ihren Kontakten.',
       },
       quiet: {
         a: 'Mit {{name}} hatten Sie zuletzt vor {{days}} Tagen Kontakt.',
         b: 'Von {{name}} haben Sie seit {{days}} Tagen nichts gehört.',
         c: '{{name}} würde sich nach {{days}} Tagen sicher über ein Lebenszeichen freuen.',
       },
-      quietTotal: 'Insgesamt ist es um {{total}} Kontakte still geworden.',
+      quietTotal: 'Ich zähle {{total}} Kontakte, um die es still geworden ist.',
       personInNews: '{{name}} wird in den Nachrichten erwähnt.',
-      firmInNews: '{{company}}, wo {{name}} arbeitet, ist in den Nachrichten.',
       newsTotal: 'Insgesamt betreffen die Nachrichten {{total}} Ihrer Kontakte.',
       none: {
         a: 'Um keinen Ihrer Kontakte ist es still geworden.',
         b: 'Sie müssen sich bei niemandem melden.',
       },
       nobodyElse: 'Sonst müssen Sie sich bei niemandem melden.',
+      firmInNews: {
+        a: '{{company}}, wo {{name}} arbeitet, ist in den Nachrichten.',
+        b: 'Die heutigen Meldungen erwähnen {{company}}, wo {{name}} arbeitet.',
+      },
+      sharedFirmInNews_one:
+        '{{company}} ist in den Nachrichten. Dort kennen Sie {{name}} und eine weitere Person.',
+      sharedFirmInNews_other:
+        '{{company}} ist in den Nachrichten. Dort kennen Sie {{name}} und {{count}} weitere Personen.',
     },
     holding: {
       intro: {
         a: 'Zum Schluss das, was noch offen ist.',
         b: 'Und zuletzt die offenen Punkte.',
       },
-      none: 'Bei mir liegt nichts für Sie.',
-      nothingElse: 'Sonst liegt bei mir nichts für Sie.',
+      none: 'Bei mir ist nichts offen.',
+      nothingElse: 'Sonst ist bei mir nichts offen.',
       apartFromMail: 'Von den E-Mails abgesehen habe ich nichts weiter für Sie.',
     },
     mail: {
@@ -246,7 +255,7 @@ export const brief: typeof english = {
         b: '{{name}} braucht noch Ihre Antwort zu „{{subject}}“.',
       },
       unnamed: 'Eine Nachricht zu „{{subject}}“ kam {{when}} und wartet auf Ihre Antwort.',
-      total: 'Insgesamt warten {{total}} Nachrichten auf Ihre Antwort.',
+      total: 'In Ihrem Postfach warten {{total}} Nachrichten auf Antwort.',
     },
     draft: {
       reply: 'Ich habe Ihre Antwort an {{name}} zu „{{subject}}“ entworfen.',
@@ -254,12 +263,12 @@ export const brief: typeof english = {
       followup: 'Eine Nachricht an {{name}} braucht nur noch Ihre Freigabe.',
       unnamed: 'Ein Entwurf zu „{{subject}}“ liegt zur Prüfung bereit.',
       failed: 'Ihre Nachricht zu „{{subject}}“ konnte nicht gesendet werden.',
-      total: 'Alles in allem warten {{total}} Entwürfe auf Ihre Entscheidung.',
+      total: 'Sie haben über {{total}} Entwürfe zu entscheiden.',
     },
     suggestion: {
       owe: 'In Ihren E-Mails habe ich eine Zusage von Ihnen entdeckt, die ich verfolgen kann: {{text}}.',
       owed: 'Das wurde Ihnen per E-Mail zugesagt, und ich kann es verfolgen: {{text}}.',
-      total: 'In Keeper liegen {{total}} solcher Vorschläge für Sie.',
+      total: 'In Keeper finden Sie {{total}} Vorschläge.',
     },
     gap: {
       email: {
@@ -305,6 +314,7 @@ export const brief: typeof english = {
       wanted: {
         a: 'Zu „{{title}}“ fehlt noch die Nachbereitung.',
         b: 'Erzählen Sie mir, wie „{{title}}“ lief, solange es noch frisch ist.',
+        c: 'Zu „{{title}}“ habe ich noch keine Notizen.',
       },
       total: 'Insgesamt sind noch {{total}} Termine nachzubereiten.',
     },
@@ -317,12 +327,33 @@ export const brief: typeof english = {
     goodbye: {
       day: {
         a: 'Das war alles. Einen guten Tag!',
-        b: 'So weit Ihr Briefing. Ich behalte alles im Blick.',
+        b: 'So weit Ihr Briefing. Kommen Sie gut durch den Tag.',
       },
       night: {
         a: 'Das war alles für heute. Einen schönen Abend!',
         b: 'Damit sind wir durch. Genießen Sie den Abend.',
       },
+    },
+    task: {
+      to: {
+        a: 'Sie haben {{name}} zugesagt, {{task}}.',
+        b: '{{name}} verlässt sich auf Ihre Zusage, {{task}}.',
+        c: 'Sie hatten {{name}} versprochen, {{task}}.',
+      },
+      own: {
+        a: 'Denken Sie daran, {{task}}.',
+        b: 'Sie hatten sich vorgenommen, {{task}}.',
+      },
+      from: {
+        a: '{{name}} hat Ihnen zugesagt, {{task}}.',
+        b: '{{name}} hatte versprochen, {{task}}.',
+      },
+      fromSomeone: 'Man hat Ihnen zugesagt, {{task}}.',
+      slipped: {
+        a: 'Sie hatten {{name}} für heute zugesagt, {{task}}. Das ist noch offen.',
+        b: '{{name}} hatten Sie für heute versprochen, {{task}}. Das steht noch aus.',
+      },
+      slippedOwn: 'Sie hatten sich für heute vorgenommen, {{task}}.',
     },
   },
   preparingDetail: 'Ihre Feeds, Termine und Zusagen werden gelesen.',

@@ -64,6 +64,7 @@ export const brief = {
     openScenario: 'Open scenario',
     check: 'Check the connection',
     done: 'Done',
+    openContact: 'Open contact',
   },
   outcome: {
     done: 'Done',
@@ -135,10 +136,8 @@ export const brief = {
       clash: 'That clashes with “{{title}}” at {{time}}.',
       clashWith: 'That clashes with “{{title}}” at {{time}}, where you meet {{names}}.',
       alsoClashes: 'You are double-booked then, too.',
-      restClash_one: 'One of the others has a clash as well.',
-      restClash_other: '{{count}} of the others have clashes as well.',
-      youOwe: 'You still owe {{name}} something: {{text}}.',
-      owedToYou: '{{name}} still owes you something: {{text}}.',
+      restClash_one: 'Watch out for a clash there.',
+      restClash_other: 'Watch out: {{count}} of them have clashes.',
       quiet:
         "You haven't been in touch with {{name}} for {{days}} days, so it's a chance to catch up.",
       total: 'In all, you have {{total}} meetings ahead, and the last starts at {{time}}.',
@@ -149,10 +148,13 @@ export const brief = {
       },
       allDay: '“{{title}}” is on your calendar for the whole day.',
       allDayTotal: 'In all, there are {{total}} all-day entries.',
+      selection: 'Here are the ones to prepare for.',
+      rest_one: 'One more meeting is on your calendar.',
+      rest_other: 'The other {{count}} meetings are on your calendar.',
     },
     promise: {
       to: {
-        a: 'You made {{name}} a promise: {{text}}.',
+        a: 'You still owe {{name}} this: {{text}}.',
         b: '{{name}} is counting on you for this: {{text}}.',
         c: 'Your promise to {{name}} is still open: {{text}}.',
       },
@@ -161,7 +163,7 @@ export const brief = {
         b: "Don't forget this one: {{text}}.",
       },
       from: {
-        a: '{{name}} made you a promise: {{text}}.',
+        a: '{{name}} still owes you this: {{text}}.',
         b: '{{name}} has yet to deliver on this: {{text}}.',
       },
       fromSomeone: 'You are still waiting for this: {{text}}.',
@@ -170,10 +172,10 @@ export const brief = {
         b: 'The deadline passed {{when}}.',
       },
       isDue: "It's due {{when}}.",
-      overdueTotal: 'In all, {{total}} of your promises are overdue.',
-      todayTotal: 'Altogether, {{total}} promises are due today.',
-      tomorrowTotal: 'Tomorrow, {{total}} are due in total.',
-      owedTotal: 'In all, {{total}} promises made to you are due or overdue.',
+      overdueTotal: 'Altogether, {{total}} of your promises are overdue.',
+      todayTotal: 'You have {{total}} promises to keep today.',
+      tomorrowTotal: 'You have {{total}} promises to keep tomorrow.',
+      owedTotal: 'By now, {{total}} promises made to you have come due.',
       openTotal_one: "I'm keeping track of one open commitment for you.",
       openTotal_other: "I'm keeping track of {{count}} open commitments for you.",
     },
@@ -217,15 +219,22 @@ export const brief = {
         b: 'Things have been quiet with {{name}} for {{days}} days.',
         c: 'After {{days}} days, {{name}} might be glad to hear from you.',
       },
-      quietTotal: 'In all, {{total}} contacts have gone quiet.',
+      quietTotal: 'I count {{total}} contacts who have gone quiet.',
       personInNews: '{{name}} is named in the news.',
-      firmInNews: '{{company}}, where {{name}} works, is in the news.',
       newsTotal: 'In all, the news touches {{total}} of your contacts.',
       none: {
         a: 'None of your contacts has gone quiet.',
         b: 'Nobody is due a follow-up.',
       },
       nobodyElse: 'Nobody else is due a follow-up.',
+      firmInNews: {
+        a: '{{company}}, where {{name}} works, is in the news.',
+        b: "Today's news mentions {{company}}, where {{name}} works.",
+      },
+      sharedFirmInNews_one:
+        '{{company}} is in the news, and you know {{name}} and one other person there.',
+      sharedFirmInNews_other:
+        '{{company}} is in the news, and you know {{name}} and {{count}} others there.',
     },
     holding: {
       intro: {
@@ -242,7 +251,7 @@ export const brief = {
         b: '{{name}} still needs your answer on “{{subject}}”.',
       },
       unnamed: 'A message about “{{subject}}” came {{when}} and needs your reply.',
-      total: 'In all, {{total}} messages are waiting on you.',
+      total: 'Your inbox has {{total}} messages waiting on you.',
     },
     draft: {
       reply: "I've drafted your reply to {{name}} about “{{subject}}”.",
@@ -250,12 +259,12 @@ export const brief = {
       followup: 'A follow-up to {{name}} only needs your approval.',
       unnamed: 'A draft about “{{subject}}” is ready for your review.',
       failed: 'Your message about “{{subject}}” could not be sent.',
-      total: 'Altogether, {{total}} drafts need your decision.',
+      total: 'There are {{total}} drafts for you to decide on.',
     },
     suggestion: {
       owe: 'In your mail I spotted a promise that you may want me to track: {{text}}.',
       owed: 'You were promised this by mail, and I can track it: {{text}}.',
-      total: 'I have {{total}} such suggestions for you in Keeper.',
+      total: "You'll find {{total}} suggestions in Keeper.",
     },
     gap: {
       email: {
@@ -296,6 +305,7 @@ export const brief = {
       wanted: {
         a: '“{{title}}” still needs a debrief.',
         b: "Tell me how “{{title}}” went, while it's fresh.",
+        c: 'I have no notes yet from “{{title}}”.',
       },
       total: 'In all, {{total}} meetings still need a debrief.',
     },
@@ -314,6 +324,27 @@ export const brief = {
         a: "That's all for today. Enjoy your evening.",
         b: "That's everything. Have a good evening.",
       },
+    },
+    task: {
+      to: {
+        a: 'You promised {{name}} {{task}}.',
+        b: '{{name}} is counting on you {{task}}.',
+        c: '{{name}} is still waiting for you {{task}}.',
+      },
+      own: {
+        a: "Don't forget {{task}}.",
+        b: 'You still need {{task}}.',
+      },
+      from: {
+        a: '{{name}} promised {{task}}.',
+        b: '{{name}} has yet {{task}}.',
+      },
+      fromSomeone: 'Someone promised {{task}}.',
+      slipped: {
+        a: 'You promised {{name}} {{task}} today, and that is still open.',
+        b: '{{name}} was expecting you {{task}} today.',
+      },
+      slippedOwn: 'You meant {{task}} today.',
     },
   },
   preparingDetail: 'Reading your feeds, calendar and promises.',

@@ -66,6 +66,7 @@ export const brief: typeof english = {
     openScenario: 'Voir le scénario',
     check: 'Vérifier la connexion',
     done: 'Fait',
+    openContact: 'Voir le contact',
   },
   outcome: {
     done: 'Fait',
@@ -134,13 +135,11 @@ export const brief: typeof english = {
         a: 'À {{time}}, vous avez « {{title}} ».',
         b: '« {{title}} » commence à {{time}}.',
       },
-      clash: 'Cela chevauche « {{title}} », à {{time}}.',
-      clashWith: 'Cela chevauche « {{title}} », à {{time}}, où vous retrouvez {{names}}.',
+      clash: 'Attention, cela empiète sur « {{title}} », à {{time}}.',
+      clashWith: 'Attention, cela empiète sur « {{title}} », à {{time}}, avec {{names}}.',
       alsoClashes: 'Là aussi, deux réunions se chevauchent.',
-      restClash_one: 'Parmi les autres, une est aussi en conflit d’horaire.',
-      restClash_other: 'Parmi les autres, {{count}} sont aussi en conflit d’horaire.',
-      youOwe: '{{name}} attend toujours ceci de vous : {{text}}.',
-      owedToYou: '{{name}} vous doit toujours ceci : {{text}}.',
+      restClash_one: 'Attention, il y a là un conflit d’horaire.',
+      restClash_other: 'Attention, {{count}} d’entre elles sont en conflit d’horaire.',
       quiet:
         'Vous n’avez pas échangé avec {{name}} depuis {{days}} jours : c’est l’occasion de renouer.',
       total: 'En tout, {{total}} réunions vous attendent, et la dernière commence à {{time}}.',
@@ -151,10 +150,13 @@ export const brief: typeof english = {
       },
       allDay: '« {{title}} » est à votre agenda pour toute la journée.',
       allDayTotal: 'En tout, {{total}} événements durent toute la journée.',
+      selection: 'Voici celles qui méritent votre attention.',
+      rest_one: 'Une autre réunion figure dans votre agenda.',
+      rest_other: 'Les {{count}} autres réunions sont dans votre agenda.',
     },
     promise: {
       to: {
-        a: 'Vous avez fait une promesse à {{name}} : {{text}}.',
+        a: '{{name}} attend toujours ceci de vous : {{text}}.',
         b: '{{name}} compte sur vous pour ceci : {{text}}.',
         c: 'Votre engagement envers {{name}} reste à tenir : {{text}}.',
       },
@@ -163,7 +165,7 @@ export const brief: typeof english = {
         b: 'N’oubliez pas ceci : {{text}}.',
       },
       from: {
-        a: '{{name}} vous a fait une promesse : {{text}}.',
+        a: '{{name}} vous a promis ceci : {{text}}.',
         b: '{{name}} vous doit encore ceci : {{text}}.',
       },
       fromSomeone: 'Vous attendez toujours ceci : {{text}}.',
@@ -172,10 +174,10 @@ export const brief: typeof english = {
         b: 'Le délai a expiré {{when}}.',
       },
       isDue: 'C’est pour {{when}}.',
-      overdueTotal: 'En tout, {{total}} de vos engagements sont en retard.',
-      todayTotal: 'Au total, {{total}} engagements sont à tenir aujourd’hui.',
-      tomorrowTotal: 'Demain, il y en a {{total}} à tenir.',
-      owedTotal: 'En tout, {{total}} engagements pris envers vous sont arrivés à échéance.',
+      overdueTotal: 'Au total, {{total}} de vos engagements sont en retard.',
+      todayTotal: 'Vous avez {{total}} engagements à tenir aujourd’hui.',
+      tomorrowTotal: 'Vous avez {{total}} engagements à tenir demain.',
+      owedTotal: 'À ce jour, {{total}} engagements pris envers vous sont arrivés à échéance.',
       openTotal_one: 'Je garde un œil sur un engagement en cours.',
       openTotal_other: 'Je garde un œil sur {{count}} engagements en cours.',
     },
@@ -213,30 +215,37 @@ export const brief: typeof english = {
     relations: {
       intro: {
         a: 'Passons à vos relations.',
-        b: 'Du côté de vos contacts.',
+        b: 'Venons-en à vos contacts.',
       },
       quiet: {
         a: 'Votre dernier échange avec {{name}} remonte à {{days}} jours.',
         b: 'Avec {{name}}, c’est le silence depuis {{days}} jours.',
         c: 'Après {{days}} jours, {{name}} apprécierait sans doute un mot de votre part.',
       },
-      quietTotal: 'En tout, {{total}} contacts se sont éloignés.',
+      quietTotal: 'Vous êtes sans nouvelles de {{total}} contacts en tout.',
       personInNews: '{{name}} apparaît dans l’actualité.',
-      firmInNews: '{{company}}, où travaille {{name}}, fait l’actualité.',
       newsTotal: 'En tout, l’actualité concerne {{total}} de vos contacts.',
       none: {
-        a: 'Aucun de vos contacts ne s’est éloigné.',
+        a: 'Vous n’avez perdu personne de vue.',
         b: 'Vous n’avez personne à recontacter.',
       },
       nobodyElse: 'Vous n’avez personne d’autre à recontacter.',
+      firmInNews: {
+        a: '{{company}}, où travaille {{name}}, fait l’actualité.',
+        b: 'La presse du jour cite {{company}}, où travaille {{name}}.',
+      },
+      sharedFirmInNews_one:
+        '{{company}} fait l’actualité : vous y connaissez {{name}} et une autre personne.',
+      sharedFirmInNews_other:
+        '{{company}} fait l’actualité : vous y connaissez {{name}} et {{count}} autres personnes.',
     },
     holding: {
       intro: {
         a: 'Enfin, voici ce qui reste en suspens.',
         b: 'Pour finir, les affaires en cours.',
       },
-      none: 'Je ne garde rien en suspens pour vous.',
-      nothingElse: 'Je ne garde rien d’autre en suspens pour vous.',
+      none: 'Je n’ai rien en attente pour vous.',
+      nothingElse: 'Je n’ai rien d’autre en attente pour vous.',
       apartFromMail: 'Les e-mails mis à part, je n’ai rien d’autre pour vous.',
     },
     mail: {
@@ -245,7 +254,7 @@ export const brief: typeof english = {
         b: '{{name}} attend toujours votre retour sur « {{subject}} ».',
       },
       unnamed: 'Un message sur « {{subject}} » est arrivé {{when}} et attend votre réponse.',
-      total: 'En tout, {{total}} messages attendent votre réponse.',
+      total: 'Dans votre boîte, {{total}} messages attendent une réponse.',
     },
     draft: {
       reply: 'J’ai préparé votre réponse à {{name}} sur « {{subject}} ».',
@@ -253,12 +262,12 @@ export const brief: typeof english = {
       followup: 'Un mot pour {{name}} n’attend plus que votre accord.',
       unnamed: 'Un brouillon sur « {{subject}} » attend votre relecture.',
       failed: 'Votre message sur « {{subject}} » n’a pas pu être envoyé.',
-      total: 'Au total, {{total}} brouillons attendent votre décision.',
+      total: 'Vous avez {{total}} brouillons à valider.',
     },
     suggestion: {
       owe: 'J’ai repéré dans vos e-mails une promesse de votre part, à suivre si vous le souhaitez : {{text}}.',
       owed: 'On vous a promis ceci par e-mail, et je peux en assurer le suivi : {{text}}.',
-      total: 'J’ai {{total}} suggestions de ce genre pour vous dans Keeper.',
+      total: 'Vous trouverez {{total}} suggestions dans Keeper.',
     },
     gap: {
       email: {
@@ -301,7 +310,8 @@ export const brief: typeof english = {
     debrief: {
       wanted: {
         a: '« {{title}} » attend encore son débrief.',
-        b: 'Racontez-moi « {{title}} », tant que c’est frais.',
+        b: 'Dites-moi comment s’est passée la réunion « {{title}} », tant que c’est frais.',
+        c: 'Je n’ai pas encore de notes sur « {{title}} ».',
       },
       total: 'En tout, {{total}} réunions attendent leur débrief.',
     },
@@ -320,6 +330,27 @@ export const brief: typeof english = {
         a: 'C’est tout pour aujourd’hui. Bonne soirée.',
         b: 'Nous avons fait le tour. Passez une bonne soirée.',
       },
+    },
+    task: {
+      to: {
+        a: 'Vous avez promis à {{name}} {{task}}.',
+        b: '{{name}} compte sur votre promesse {{task}}.',
+        c: '{{name}} attend toujours : vous lui aviez promis {{task}}.',
+      },
+      own: {
+        a: 'N’oubliez pas {{task}}.',
+        b: 'Vous aviez prévu {{task}}.',
+      },
+      from: {
+        a: '{{name}} vous a promis {{task}}.',
+        b: '{{name}} avait accepté {{task}}.',
+      },
+      fromSomeone: 'On vous a promis {{task}}.',
+      slipped: {
+        a: 'Vous aviez promis à {{name}} {{task}} aujourd’hui, et ce n’est pas encore fait.',
+        b: '{{name}} comptait sur votre promesse {{task}} aujourd’hui.',
+      },
+      slippedOwn: 'Vous aviez prévu {{task}} aujourd’hui.',
     },
   },
   preparingDetail: 'Lecture de vos flux, de votre agenda et de vos engagements.',

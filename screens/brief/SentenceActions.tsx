@@ -80,7 +80,7 @@ function Offers({ subject, story, standing }: Sources & { standing: Standing }):
         }
       : { label: t(`brief.action.${deed}`), onPress: () => doings[deed](subject.id) },
   );
-  const hasMainAction = offers.length > 0 || standing.opening !== 'open';
+  const hasMainAction = offers.length > 0 || !standing.outcome;
   offers.push({ label: t(`brief.action.${standing.opening}`), onPress: () => open(subject) });
   if (story) offers.push({ label: t('brief.action.openStory'), onPress: () => open(story) });
   return (

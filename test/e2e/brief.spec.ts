@@ -186,25 +186,26 @@ test('each sentence offers its action, and shows what has been dealt with', asyn
 }) => {
   await open(`/brief/${(await speakMorning(user)).id}`);
 
-  await button(page, /Send the deck/).click();
-  await expect(button(page, /Send the deck/)).toHaveAttribute('aria-current', 'true');
+  await button(page, /Send the deck/i).click();
+  await expect(button(page, /Send the deck/i)).toHaveAttribute('aria-current', 'true');
   expect(await secondShown(page)).toBeGreaterThan(0);
   await button(page, 'Done').click();
   await expect(button(page, 'Done')).toBeHidden();
   await expect(page.getByText('Done', { exact: true })).toBeVisible();
   await expect.poll(() => user.get('commitments', 'deck')).toMatchObject({ status: 'done' });
 
-  await button(page, /Book the venue/).click();
+  await button(page, '4 Holding').click();
+  await button(page, /Book the venue/i).click();
   await button(page, 'Snooze').click();
   await expect(page.getByText('Snoozed', { exact: true })).toBeVisible();
 
   for (const [sentence, action, screen] of [
     [/Budget review/, 'Cue card', /\/meeting\/review$/],
     [/Offsite dates/, 'Review the draft', /\/draft\/thanks$/],
-    [/Jonas Weber/, 'Open', /\/contact\/jonas$/],
+    [/Jonas Weber/, 'Open contact', /\/contact\/jonas$/],
     [/Jonas Weber/, 'Ask about this', /\/chat\/arbiter\?collection=contacts&id=jonas$/],
     [/Jonas Weber/, 'Prepare follow-up', /\/draft\/(?!new)/],
-    [/Return the terms/, 'Chase', /\/draft\/(?!new)/],
+    [/Return the terms/i, 'Chase', /\/draft\/(?!new)/],
   ] as const) {
     await button(page, sentence).click();
     await button(page, action).click();
@@ -225,7 +226,7 @@ test('a failed brief can be read from the list, and retried', async ({ page, use
   await markFailed(user, 'morning', user.today());
   await open('/briefs');
   await button(page, /Brief unavailable, retry$/).click();
-  await expect(page.getByText(/You still owe Amira something: Send the deck/)).toBeVisible();
+  await expect(page.getByText(/Amira .*to send the deck/)).toBeVisible();
   await button(page, 'Retry').click();
   await expect.poll(async () => (await sound(page)).currentTime).toBeGreaterThan(0);
 });

@@ -4,6 +4,7 @@ import type { CollectionName } from '@/constants/collections';
 import { DAY } from '@/constants/time';
 import { FULL_DEPTH } from '@/domain/briefs/compose';
 import type { BriefFacts, Counted } from '@/domain/briefs/compose/facts';
+import { isQuiet } from '@/domain/drift';
 import { chunk } from '@/domain/lists';
 import { addLocalDays, startOfLocalDay } from '@/domain/local-time';
 import { meetingsOn } from '@/domain/meetings';
@@ -88,8 +89,10 @@ export async function gatherFacts(
       ),
       type === 'morning' ? gatherNews(user, now, told) : NO_NEWS,
       draftsFor(user, days),
-      quietContacts(user, FIRST_FEW),
-      counted(user, 'messages', (all) => all.where('state', '==', 'waiting').orderBy('receivedAt')),
+      quietContacts(user, FIRST_FEW).then((found) => found.filter((one) => isQuiet(one, now))),
+      counted(user, 'messages', (all) =>
+        all.where('state', '==', 'waiting').where('receivedAt', '<=', now).orderBy('receivedAt'),
+      ),
       counted(user, 'suggestions', (all) =>
         all.where('status', '==', 'open').orderBy('createdAt', 'desc'),
       ),

@@ -45,6 +45,7 @@ function trueCounts({ facts, records }, subjects, locale) {
   const unnamed = (items) => items.filter(({ id }) => !subjects.includes(id));
   const counts = {
     'meeting.total': ahead,
+    'meeting.rest': unnamed(ahead),
     'meeting.restClash': unnamed(ahead).filter(clashes),
     'promise.overdueTotal': due('owe', (dueAt) => dueAt < now),
     'promise.todayTotal': due('owe', (dueAt) => day(dueAt) === 0),

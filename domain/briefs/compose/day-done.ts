@@ -23,7 +23,9 @@ export function meetingsToDebrief(facts: BriefFacts): Meeting[] {
 
 export function sayDebriefWanted(script: Script, meeting: Meeting): void {
   script.say(
-    script.varied(['debrief.wanted.a', 'debrief.wanted.b'], { title: script.quote(meeting.title) }),
+    script.varied(['debrief.wanted.a', 'debrief.wanted.b', 'debrief.wanted.c'], {
+      title: script.quote(meeting.title),
+    }),
     ref('meetings', meeting),
   );
 }

@@ -23,19 +23,22 @@ function sayAgenda(script: Script): void {
   const ahead = meetingsAhead(script.facts);
   const last = ahead.at(-1);
   if (!last) return sayNoMeetings(script, script.varied(['meeting.none.a', 'meeting.none.b']));
+  const chosen = chooseMeetings(script, ahead);
   if (ahead.length > 1) {
     script.say(
       script.phrase('meeting.total', { total: ahead.length, time: script.time(last.startAt) }),
     );
   }
-  for (const meeting of chooseMeetings(script, ahead)) {
+  if (chosen.length > 0 && chosen.length < script.unsaid('meetings', ahead).length)
+    script.say(script.phrase('meeting.selection'));
+  for (const meeting of chosen) {
     // It may have come up already, as another meeting's clash.
     if (script.unsaid('meetings', [meeting]).length > 0) sayMeeting(script, meeting);
   }
   if (ahead.length === 1) script.say(script.phrase('meeting.only'));
-  const { length: count } = script
-    .unsaid('meetings', ahead)
-    .filter((meeting) => clashesOf(meeting, ahead).length > 0);
+  const rest = script.unsaid('meetings', ahead);
+  if (rest.length > 0) script.say(script.phrase('meeting.rest', { count: rest.length }));
+  const { length: count } = rest.filter((meeting) => clashesOf(meeting, ahead).length > 0);
   if (count > 0) script.say(script.phrase('meeting.restClash', { count }));
 }
 

@@ -20,6 +20,8 @@ export interface Counted<Item> {
 export interface Mention {
   contactId: string;
   of: 'person' | 'firm';
+  /** The name that was found, the same for everyone at one firm. */
+  key: string;
 }
 
 export interface NewsStory {

@@ -2,10 +2,11 @@ import type { Commitment } from '@/types/commitment';
 import type { Contact } from '@/types/contact';
 import type { Meeting } from '@/types/meeting';
 
+import { isQuiet } from '../../drift';
 import { meetingsOn } from '../../meetings';
 import type { BriefFacts } from './facts';
-import { livePromises, promiseParams, sayWithDueDate } from './promises';
-import { daysSilent, isQuiet } from './relations';
+import { livePromises, sayPromise } from './promises';
+import { daysSilent } from './relations';
 import { ref, type Script } from './script';
 
 const NAMED_ATTENDEES = 2;
@@ -39,7 +40,7 @@ export function weightOf(facts: BriefFacts, meeting: Meeting, ahead: Meeting[]):
   return (
     (promisesWith(meeting, livePromises(facts, 'owe')).length > 0 ? 4 : 0) +
     (clashesOf(meeting, ahead).length > 0 ? 3 : 0) +
-    (contactsAt(facts, meeting).some((contact) => isQuiet(facts, contact)) ? 2 : 0) +
+    (contactsAt(facts, meeting).some((contact) => isQuiet(contact, facts.now)) ? 2 : 0) +
     (promisesWith(meeting, livePromises(facts, 'owed')).length > 0 ? 1 : 0)
   );
 }
@@ -75,20 +76,16 @@ export function meetingParams(
 /** What is open with the people in the room. */
 function sayOpenThreads(script: Script, meeting: Meeting): void {
   const { facts } = script;
-  for (const [direction, phrase] of [
-    ['owe', 'meeting.youOwe'],
-    ['owed', 'meeting.owedToYou'],
-  ] as const) {
+  for (const direction of ['owe', 'owed'] as const) {
     const [promise] = script.unsaid(
       'commitments',
       promisesWith(meeting, livePromises(facts, direction)),
     );
-    if (promise)
-      sayWithDueDate(script, promise, script.phrase(phrase, promiseParams(script, promise)));
+    if (promise) sayPromise(script, promise);
   }
   const quiet = script
     .unsaid('contacts', contactsAt(facts, meeting))
-    .find((contact) => isQuiet(facts, contact));
+    .find((contact) => isQuiet(contact, facts.now));
   if (!quiet) return;
   const params = { name: script.contactName(quiet.id), days: daysSilent(facts, quiet) };
   if (params.name) script.say(script.phrase('meeting.quiet', params), ref('contacts', quiet));

@@ -3,7 +3,8 @@ import type { Commitment } from '@/types/commitment';
 import { isOpen, isSnoozed } from '../../commitments';
 import { localDaysBetween } from '../../local-time';
 import type { BriefFacts } from './facts';
-import { ref, type Script } from './script';
+import { asInfinitive } from './infinitive';
+import { ref, type Phrase, type Script } from './script';
 
 /** Open commitments that are not snoozed, the earliest due first. */
 export function livePromises(facts: BriefFacts, direction: Commitment['direction']): Commitment[] {
@@ -30,50 +31,63 @@ export function promisesDue(
   );
 }
 
-/** Says a sentence about a commitment, followed by when it is or was due. */
-export function sayWithDueDate(script: Script, commitment: Commitment, sentence: string): void {
-  const { dueAt } = commitment;
-  const sentences = [sentence];
-  if (dueAt !== null) {
-    const params = { when: script.day(dueAt) };
-    sentences.push(
-      dueAt < script.facts.now
-        ? script.varied(['promise.wasDue.a', 'promise.wasDue.b'], params)
-        : script.phrase('promise.isDue', params),
-    );
-  }
-  script.say(sentences.join(' '), ref('commitments', commitment));
-}
+type Wordings = [Phrase, ...Phrase[]];
 
-export function promiseParams(
+/** For each case: the wordings that weave a task into the sentence, and those that quote it. */
+const wordings = {
+  owe: {
+    named: [
+      ['task.to.a', 'task.to.b', 'task.to.c'],
+      ['promise.to.a', 'promise.to.b', 'promise.to.c'],
+    ],
+    unnamed: [
+      ['task.own.a', 'task.own.b'],
+      ['promise.own.a', 'promise.own.b'],
+    ],
+  },
+  owed: {
+    named: [
+      ['task.from.a', 'task.from.b'],
+      ['promise.from.a', 'promise.from.b'],
+    ],
+    unnamed: [['task.fromSomeone'], ['promise.fromSomeone']],
+  },
+  slipped: {
+    named: [
+      ['task.slipped.a', 'task.slipped.b'],
+      ['slipped.to.a', 'slipped.to.b'],
+    ],
+    unnamed: [['task.slippedOwn'], ['slipped.own']],
+  },
+} satisfies Record<string, Record<'named' | 'unnamed', [woven: Wordings, quoted: Wordings]>>;
+
+function promiseSentence(
   script: Script,
-  { contactId, text }: Commitment,
-): { name: string; text: string } {
-  return { name: script.contactName(contactId), text: script.quote(text) };
+  commitment: Commitment,
+  kind: keyof typeof wordings,
+): string {
+  const name = script.contactName(commitment.contactId);
+  const text = script.quote(commitment.text);
+  const task = asInfinitive(text, script.facts.profile.locale);
+  // Nobody says "You promised Amira to call Amira".
+  const isInTask = kind !== 'owed' && task.split(' ').includes(name.replace(/ .*/u, ''));
+  const [woven, quoted] = wordings[kind][name && !isInTask ? 'named' : 'unnamed'];
+  return script.varied(task ? woven : quoted, { name, text, task });
 }
 
-function promiseSentence(script: Script, commitment: Commitment): string {
-  const params = promiseParams(script, commitment);
-  if (commitment.direction === 'owe') {
-    return params.name
-      ? script.varied(['promise.to.a', 'promise.to.b', 'promise.to.c'], params)
-      : script.varied(['promise.own.a', 'promise.own.b'], params);
-  }
-  return params.name
-    ? script.varied(['promise.from.a', 'promise.from.b'], params)
-    : script.phrase('promise.fromSomeone', params);
+function dueSentence(script: Script, dueAt: number): string {
+  const params = { when: script.day(dueAt) };
+  return dueAt < script.facts.now
+    ? script.varied(['promise.wasDue.a', 'promise.wasDue.b'], params)
+    : script.phrase('promise.isDue', params);
 }
 
 export function sayPromise(script: Script, commitment: Commitment): void {
-  sayWithDueDate(script, commitment, promiseSentence(script, commitment));
+  const sentences = [promiseSentence(script, commitment, commitment.direction)];
+  if (commitment.dueAt !== null) sentences.push(dueSentence(script, commitment.dueAt));
+  script.say(sentences.join(' '), ref('commitments', commitment));
 }
 
 export function saySlipped(script: Script, commitment: Commitment): void {
-  const params = promiseParams(script, commitment);
-  script.say(
-    params.name
-      ? script.varied(['slipped.to.a', 'slipped.to.b'], params)
-      : script.phrase('slipped.own', params),
-    ref('commitments', commitment),
-  );
+  script.say(promiseSentence(script, commitment, 'slipped'), ref('commitments', commitment));
 }
