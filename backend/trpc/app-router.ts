@@ -1,4 +1,5 @@
 import { accountsRouter } from '../accounts/router';
+import { alertsRouter } from '../alerts/router';
 import { briefsRouter } from '../briefs/router';
 import { calendarRouter } from '../calendar/router';
 import { chatRouter } from '../chat/router';
@@ -19,6 +20,7 @@ import { router } from './procedures';
 
 export const appRouter = router({
   accounts: accountsRouter,
+  alerts: alertsRouter,
   briefs: briefsRouter,
   calendar: calendarRouter,
   chat: chatRouter,

@@ -2,8 +2,10 @@ import express from 'express';
 import { renderToStaticMarkup } from 'react-dom/server';
 
 import type { Ports } from '../addresses';
+import { calendarLogin } from '../servers/calendar/login';
 import { listen, type HttpServer } from '../servers/listen';
 import { caughtInDevelopment } from '../servers/mail-catcher';
+import { devMailbox } from '../servers/mailbox/login';
 import { developerSettings } from '../settings';
 import { testLogin } from '../test-login';
 
@@ -14,6 +16,7 @@ const STYLE = `
   details { margin: 8px 0; padding: 12px 16px; border-radius: 16px; background: #1a1a1a; overflow-wrap: anywhere }`;
 
 function DevPage({ ports }: { ports: Ports }): React.JSX.Element {
+  const calendar = calendarLogin(ports);
   const real = developerSettings();
   return (
     <html lang="en">
@@ -28,6 +31,17 @@ function DevPage({ ports }: { ports: Ports }): React.JSX.Element {
         <h2>Test login</h2>
         <p>
           <code>{testLogin.email}</code> with the password <code>{testLogin.password}</code>
+        </p>
+        <h2>To connect</h2>
+        <p>
+          Mailbox: <code>{devMailbox.address}</code> with <code>{devMailbox.password}</code>
+        </p>
+        <p>
+          Calendar: <code>{calendar.url}</code> as <code>{calendar.username}</code> with{' '}
+          <code>{calendar.password}</code>
+        </p>
+        <p>
+          Feeds: any public one, or <code>http://127.0.0.1:{ports.feeds}</code>
         </p>
         <h2>Stand-ins</h2>
         {!real.MODEL_URL && (

@@ -1,6 +1,7 @@
 import { SECOND } from '@/constants/time';
 
 import { saveLatestBrief } from '../briefs/save-audio';
+import { refreshNotifications } from '../notifications/attach';
 import type { Runtime } from '../runtime';
 import { attachWidgets } from './widgets';
 
@@ -16,7 +17,8 @@ export function attachBackgroundWork(runtime: Runtime): void {
     const outOfTime = new Promise((resolve) => setTimeout(resolve, SYNC_LIMIT));
     await Promise.race([session.catchUp(), outOfTime]).finally(refreshWidgets);
     const account = await session.account();
-    if (account) await saveLatestBrief(runtime, account);
+    if (!account) return;
+    await Promise.all([refreshNotifications(account.records), saveLatestBrief(runtime, account)]);
   }
   services.backgroundTask.register(work).catch(runtime.reportCrash);
 }

@@ -6,6 +6,7 @@ import { ProfileContext } from '@/hooks/use-profile';
 import { AccountContext, useSession } from '@/hooks/use-runtime';
 import type { OpenAccount } from '@/lib/session';
 
+import { NotificationOpener } from '../alerts/NotificationOpener';
 import { PlayerProvider } from '../brief/PlayerProvider';
 import { Tour } from '../tour/Tour';
 import { OpeningScreen } from './OpeningScreen';
@@ -38,6 +39,7 @@ function SignedIn({ account }: { account: OpenAccount }): ReactElement {
             >
               <Stack.Screen name="(tabs)" />
             </Stack>
+            <NotificationOpener />
           </PlayerProvider>
         ) : (
           <Tour onDone={() => account.records.update('users', profile.id, { tourDone: true })} />
