@@ -2,7 +2,6 @@ import type { Page } from '@playwright/test';
 
 import { speakBrief } from '@/backend/briefs/speak';
 import { markFailed, writeBrief } from '@/backend/briefs/write';
-import { addFeed } from '@/backend/feeds/add';
 import { DAY, HOUR } from '@/constants/time';
 import { briefId, deliveryOn } from '@/domain/briefs/timing';
 
@@ -87,16 +86,17 @@ async function speakMorning(user) {
   return user.require('briefs', id);
 }
 
-test('a new user with a feed taps "Brief me now" and hears four sections', async ({
+test('a new user adds a feed, taps "Brief me now" and hears four sections', async ({
   page,
-  user,
   open,
 }) => {
   const feed = await serveHeadlines(() => [
     { title: 'Norway raises its gas forecast', publishedAt: Date.now() - 9 * DAY },
   ]);
-  await addFeed(user, { sourceType: 'rss', url: feed.url, keywords: [] });
   await open();
+  await button(page, 'Add a feed').click();
+  await page.getByRole('textbox', { name: 'Address' }).fill(feed.url);
+  await button(page, 'Add feed').click();
   await expect(page.getByText(/^Your first brief arrives at (07|18):00\.$/)).toBeVisible();
   await button(page, 'Brief me now').click();
 

@@ -2,7 +2,6 @@ import { DAY } from '@/constants/time';
 import type { Contact } from '@/types/contact';
 import type { SignalItem } from '@/types/signal';
 
-import { isQuiet } from '../../drift';
 import { groupBy } from '../../lists';
 import type { BriefFacts, Mention } from './facts';
 import { promisesDue, sayPromise } from './promises';
