@@ -18,6 +18,8 @@ const OVERSCAN = 0.4;
 interface LandProps {
   /** How many stories name each country. */
   counts: ReadonlyMap<string, number>;
+  /** The country that the list is filtered by. */
+  chosenCountry: string | null;
   live: LiveCamera;
   settled: Camera;
   frame: Size;
@@ -27,7 +29,7 @@ interface LandProps {
  * Two pictures that a gesture only moves: a coarse one of the whole world, and over it a sharp one
  * of what was in view when the camera last came to rest.
  */
-export const Land = memo(function Land({ counts, live, settled, frame }: LandProps) {
+export const Land = memo(function Land({ counts, chosenCountry, live, settled, frame }: LandProps) {
   const { x, y, zoom } = live;
   const moving = useAnimatedStyle(() => ({
     transform: [{ translateX: x.get() }, { translateY: y.get() }, { scale: zoom.get() }],
@@ -36,10 +38,12 @@ export const Land = memo(function Land({ counts, live, settled, frame }: LandPro
     const most = Math.max(SHADES.length, ...counts.values());
     const levelOf = (code: string): number =>
       Math.round((Math.log(counts.get(code) ?? 0) / Math.log(most)) * (SHADES.length - 1));
-    return SHADES.map((shade, level) => (
+    const shades = SHADES.map((shade, level) => (
       <Path key={shade} fill={shade} d={outlineOf((code) => levelOf(code) === level)} />
     ));
-  }, [counts]);
+    const chosen = outlineOf((code) => code === chosenCountry);
+    return [...shades, <Path key="chosen" fill={colors.goldDeep} stroke={colors.gold} d={chosen} />];
+  }, [counts, chosenCountry]);
 
   const [width, height] = [frame.width / settled.zoom, frame.height / settled.zoom];
   return (

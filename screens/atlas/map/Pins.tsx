@@ -103,10 +103,10 @@ const styles = StyleSheet.create({
   },
   place: { position: 'absolute', left: -size.touch / 2, top: -size.touch / 2 },
   centred: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
-  halo: { padding: 7, borderRadius: radius.pill },
-  highHalo: { backgroundColor: colors.goldEdge },
+  halo: { padding: 4, borderRadius: radius.pill, backgroundColor: colors.goldTint },
+  highHalo: { padding: 8, backgroundColor: colors.goldEdge },
   dot: { width: 12, height: 12 },
   count: { minWidth: 26, height: 26, paddingHorizontal: 3 },
   high: { backgroundColor: colors.gold },
-  low: { borderWidth: 2, borderColor: colors.goldDeep, backgroundColor: colors.ground },
+  low: { borderWidth: 2, borderColor: colors.gold, backgroundColor: colors.ground },
 });

@@ -22,6 +22,7 @@ interface WorldMapProps {
   content: AtlasContent;
   /** The camera moves to show all the content whenever this changes. */
   subject: string;
+  chosenCountry: string | null;
   frame: Size;
   /** How much of the frame's bottom the list covers at rest. */
   covered: number;
@@ -34,7 +35,7 @@ function overviewOf({ pinned, countries }: AtlasContent, view: Size): Camera {
 }
 
 export const WorldMap = memo(function WorldMap(props: WorldMapProps) {
-  const { content, subject, frame, covered, onFocus } = props;
+  const { content, subject, chosenCountry, frame, covered, onFocus } = props;
   const t = useText();
   const view = useMemo(() => ({ ...frame, height: frame.height - covered }), [frame, covered]);
   const clustersAt = useMemo(() => clustererFor(content.pinned), [content]);
@@ -75,7 +76,7 @@ export const WorldMap = memo(function WorldMap(props: WorldMapProps) {
         <View collapsable={false} style={styles.fill}>
           <GestureDetector gesture={taps}>
             <View collapsable={false} style={styles.fill}>
-              <Land counts={content.countries} {...layer} />
+              <Land counts={content.countries} chosenCountry={chosenCountry} {...layer} />
             </View>
           </GestureDetector>
           <Pins clusters={clustersAt(settled.zoom)} onOpen={open} {...layer} />
