@@ -20,7 +20,10 @@ test.each([
 });
 
 test('typed keywords are split, tidied and kept once', () => {
-  expect(splitKeywords(' energy,, "interest  rates"; Energy\n-')).toEqual(['energy', 'interest rates']);
+  expect(splitKeywords(' energy,, "interest  rates"; Energy\n-')).toEqual([
+    'energy',
+    'interest rates',
+  ]);
 });
 
 test.each([

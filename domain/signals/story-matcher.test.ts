@@ -6,7 +6,8 @@ import { StoryMatcher } from './story-matcher';
 
 function areOneStory(first, second) {
   const matcher = new StoryMatcher([]);
-  const place = (id, item) => matcher.place({ id, source: id, page: null, countries: [], at: 0, ...item });
+  const place = (id, item) =>
+    matcher.place({ id, source: id, page: null, countries: [], at: 0, ...item });
   return place('a', first) === place('b', second);
 }
 
@@ -14,7 +15,11 @@ test.each([
   ['Germany fast-tracks its energy grid bill', 'Energy grid bill: Germany fast-tracks vote', true],
   ['Norway Raises Gas Export Forecast', 'Norway raises forecast for gas exports', true],
   ['La BCE baisse ses taux directeurs', 'Taux directeurs : la BCE annonce une baisse', true],
-  ['Bundestag beschließt neues Heizungsgesetz', 'Heizungsgesetz: Bundestag beschließt Reform', true],
+  [
+    'Bundestag beschließt neues Heizungsgesetz',
+    'Heizungsgesetz: Bundestag beschließt Reform',
+    true,
+  ],
   ['Apple reports record quarterly profit', 'Tesla reports record quarterly profit', false],
   ['Oil prices rise after supply report', 'Oil prices fall after supply report', false],
   ['M 4.8 earthquake north of Crete', 'M 5.1 earthquake north of Crete', false],

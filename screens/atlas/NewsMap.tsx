@@ -55,7 +55,14 @@ export function NewsMap(): ReactElement {
     <>
       {feeds.length > 0 && <FeedChips feeds={feeds} chosenId={chosenId} onChoose={choose} />}
       <View style={styles.stage} onLayout={measure}>
-        {map && <WorldMap {...map} chosenCountry={focus?.kind === 'country' ? focus.code : null} covered={restingHeight} onFocus={setFocus} />}
+        {map && (
+          <WorldMap
+            {...map}
+            chosenCountry={focus?.kind === 'country' ? focus.code : null}
+            covered={restingHeight}
+            onFocus={setFocus}
+          />
+        )}
         <LinearGradient colors={[colors.ground, 'transparent']} style={[styles.fade, styles.top]} />
         {hasNoFeed ? (
           <FirstFeed />

@@ -43,7 +43,10 @@ test('only a permanent redirect changes the address', async () => {
   const old = site.publish('Old', [article('One')]);
   const moved = site.publish('New', [article('One')]);
   const id = await add(old);
-  for (const [status, url] of [[302, old], [301, moved]]) {
+  for (const [status, url] of [
+    [302, old],
+    [301, moved],
+  ]) {
     site.serve('/Old.xml', (_, response) => response.redirect(status, moved));
     await syncAfter();
     expect((await user.get('feeds', id)).url).toBe(url);
@@ -59,7 +62,10 @@ test('a failing feed shows why and backs off, while the others carry on', async 
   site.publish('Steady', [article('News')]);
   for (let round = 0; round < 6; round++) await syncAfter();
   expect(site.requests.filter(({ status }) => status === 500)).toHaveLength(3);
-  expect(await user.get('feeds', id)).toMatchObject({ error: 'feeds.errors.serverFault', errorParams: { status: 500 } });
+  expect(await user.get('feeds', id)).toMatchObject({
+    error: 'feeds.errors.serverFault',
+    errorParams: { status: 500 },
+  });
   expect(await titles()).toEqual(['News']);
 
   site.publish('Shaky', []);
@@ -92,18 +98,30 @@ test('one story from several feeds raises one alert, and a first sync none', asy
   const { site, add, user, signals, syncAfter } = await setUpFeeds();
   await add(site.publish('One', [article('Energy archive')]), ['energy']);
   await add(site.publish('Two', []), ['energy']);
-  site.publish('One', [article('Germany fast-tracks its energy grid bill'), article('Budget', { summary: 'Energy too.' })]);
+  site.publish('One', [
+    article('Germany fast-tracks its energy grid bill'),
+    article('Budget', { summary: 'Energy too.' }),
+  ]);
   site.publish('Two', [article('Germany fast-tracks energy grid bill after talks')]);
   await syncAfter();
-  expect(groupStories(await signals()).map(({ items }) => items.length).sort()).toEqual([1, 1, 2]);
-  expect(await user.list('alerts')).toMatchObject([{ kind: 'signal', title: expect.stringContaining('Germany') }]);
+  expect(
+    groupStories(await signals())
+      .map(({ items }) => items.length)
+      .sort(),
+  ).toEqual([1, 1, 2]);
+  expect(await user.list('alerts')).toMatchObject([
+    { kind: 'signal', title: expect.stringContaining('Germany') },
+  ]);
 });
 
 test('concurrent syncs share five alerts per local day', async () => {
   const { site, add, user, syncAfter } = await setUpFeeds();
   const publish = (day) =>
     ['One', 'Two'].map((name) =>
-      site.publish(name, [1, 2, 3, 4].map((number) => article(`Energy ${name}${day}${number}`))),
+      site.publish(
+        name,
+        [1, 2, 3, 4].map((number) => article(`Energy ${name}${day}${number}`)),
+      ),
     );
   for (const url of publish('a')) await add(url, ['energy']);
   publish('b');
@@ -117,7 +135,9 @@ test('concurrent syncs share five alerts per local day', async () => {
 });
 
 test('no signal alert is raised while the switch is off', async () => {
-  const { site, add, user, titles, syncAfter } = await setUpFeeds({ alerts: { action: true, drift: true, signal: false } });
+  const { site, add, user, titles, syncAfter } = await setUpFeeds({
+    alerts: { action: true, drift: true, signal: false },
+  });
   await add(site.publish('Wire', []), ['energy']);
   site.publish('Wire', [article('Energy')]);
   await syncAfter();

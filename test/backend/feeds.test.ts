@@ -17,11 +17,19 @@ test('adding a feed stores its matches at once and plans the next sync', async (
   ]);
   const id = await add(url, ['energy']);
   expect((await signals()).sort((a, b) => a.priority.localeCompare(b.priority))).toMatchObject([
-    { priority: 'high', lat: 60, lng: 10, countries: ['NO'], publishedAt: expect.closeTo(clock.now, -2) },
+    {
+      priority: 'high',
+      lat: 60,
+      lng: 10,
+      countries: ['NO'],
+      publishedAt: expect.closeTo(clock.now, -2),
+    },
     { priority: 'low', lat: null, link: `${site.url}/Budget`, sourceName: 'Wire' },
   ]);
   expect(await user.get('feeds', id)).toMatchObject({ title: 'Wire', lastSyncAt: clock.now });
-  expect((await jobDocument(server, user.uid, 'feeds').get()).get('dueAt')).toBe(clock.now + 30 * MINUTE);
+  expect((await jobDocument(server, user.uid, 'feeds').get()).get('dueAt')).toBe(
+    clock.now + 30 * MINUTE,
+  );
   await expect(add(url, ['Energy'])).rejects.toThrow('feeds.errors.duplicate');
 });
 
@@ -43,7 +51,9 @@ test("a site's address leads to its feed, and a preview stores nothing", async (
 test('an address that gives no feed is refused with its cause', async () => {
   const { site, add, user, server } = await setUpFeeds();
   const page = site.serve('/page', (_, response) => response.send('<p>Hello</p>'));
-  const huge = site.serve('/huge', (_, response) => response.end(Buffer.alloc(limits.feedBytes + 1)));
+  const huge = site.serve('/huge', (_, response) =>
+    response.end(Buffer.alloc(limits.feedBytes + 1)),
+  );
   const dead = await startNewsSite();
   await dead.stop();
 
@@ -61,7 +71,9 @@ test('the limit of 20 feeds holds for simultaneous requests', async () => {
   const results = await Promise.allSettled(
     Array.from({ length: 22 }, (_, number) => add(site.publish(`Paper${number}`, []))),
   );
-  expect(results.flatMap(({ reason }) => reason?.message ?? [])).toEqual(Array(2).fill('feeds.errors.limit'));
+  expect(results.flatMap(({ reason }) => reason?.message ?? [])).toEqual(
+    Array(2).fill('feeds.errors.limit'),
+  );
   expect(await user.list('feeds')).toHaveLength(20);
 });
 
@@ -92,7 +104,9 @@ test('a paused feed is not fetched, and a removed one leaves nothing, even in mi
 
   await user.update('feeds', id, { paused: false });
   const later = site.publish('Later', [article('Two')]);
-  site.serve('/Wire.xml', (_, response) => api.feeds.remove({ id }).then(() => response.redirect(later)));
+  site.serve('/Wire.xml', (_, response) =>
+    api.feeds.remove({ id }).then(() => response.redirect(later)),
+  );
   await syncAfter();
   expect(await titles()).toEqual([]);
   expect((await user.privateCollection('feedSources').get()).size).toBe(0);

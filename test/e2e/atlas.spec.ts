@@ -1,10 +1,8 @@
-import { addFeed } from '@/backend/feeds/add';
-import { syncFeeds } from '@/backend/feeds/sync';
-
 import { expect } from './fixtures';
 import { test } from './news-fixtures';
 
-const pin = (page, name) => page.getByRole('group', { name: 'World map' }).getByRole('button', { name });
+const pin = (page, name) =>
+  page.getByRole('group', { name: 'World map' }).getByRole('button', { name });
 
 /** Where a pin is once the map has come to rest. */
 async function centreOf(locator) {
@@ -13,7 +11,10 @@ async function centreOf(locator) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-test('one tap fills the empty Atlas, and a cluster leads to a signal and its chat', async ({ page, open }) => {
+test('one tap fills the empty Atlas, and a cluster leads to a signal and its chat', async ({
+  page,
+  open,
+}) => {
   await open();
   await page.getByRole('button', { name: 'Watch current events' }).click();
   await pin(page, /stories in this area/).click();
@@ -28,11 +29,21 @@ test('one tap fills the empty Atlas, and a cluster leads to a signal and its cha
   await expect(page).toHaveURL(/chat\/cartographer\?collection=signals&id=/);
 });
 
-test('chips filter map and list, new items arrive live, and pins stay offline', async ({ page, context, open, site, user }) => {
+test('chips filter map and list, new items arrive live, and pins stay offline', async ({
+  page,
+  context,
+  open,
+  site,
+  feeds,
+}) => {
   const story = (link) => ({ title: 'Germany fast-tracks its grid bill', link });
   const port = { title: 'Port opens', link: '/port', point: [38.7, -9.1] };
-  await addFeed(user, { sourceType: 'rss', url: site.publish('One', [story('/1'), port]), keywords: [] });
-  await addFeed(user, { sourceType: 'rss', url: site.publish('Two', [story('/2')]), keywords: [] });
+  await feeds.add.mutate({
+    sourceType: 'rss',
+    url: site.publish('One', [story('/1'), port]),
+    keywords: [],
+  });
+  const id = await feeds.add.mutate({ sourceType: 'rss', url: site.publish('Two', [story('/2')]), keywords: [] });
   await open();
   await expect(page.getByRole('button', { name: /grid bill, 2 sources/ })).toBeVisible();
   await expect(pin(page, 'Port opens')).toBeVisible();
@@ -40,7 +51,7 @@ test('chips filter map and list, new items arrive live, and pins stay offline', 
   await page.getByRole('radio', { name: 'Two' }).click();
   await expect(pin(page, 'Port opens')).toHaveCount(0);
   site.publish('Two', [{ title: 'Just in', link: '/new' }]);
-  await syncFeeds(user);
+  await feeds.sync.mutate({ id });
   await expect(page.getByText('Just in')).toBeVisible();
 
   await context.setOffline(true);
@@ -52,14 +63,20 @@ test('chips filter map and list, new items arrive live, and pins stay offline', 
   await expect(page.getByRole('button', { name: /^Port opens, One/ })).toBeVisible();
 });
 
-test('the map filters by a tapped country, and follows double-tap, pan and pinch', async ({ page, context, open, site, user }) => {
+test('the map filters by a tapped country, and follows double-tap, pan and pinch', async ({
+  page,
+  context,
+  open,
+  site,
+  feeds,
+}) => {
   const url = site.publish('Wire', [
     { title: 'West', link: '/w', point: [28, -17] },
     { title: 'East', link: '/e', point: [28, 23] },
     { title: 'Algeria signs an accord', link: '/a' },
     { title: 'Chipmakers cut orders', link: '/c' },
   ]);
-  await addFeed(user, { sourceType: 'rss', url, keywords: [] });
+  await feeds.add.mutate({ sourceType: 'rss', url, keywords: [] });
   await open();
   const [west, east] = [await centreOf(pin(page, 'West')), await centreOf(pin(page, 'East'))];
   const algeria = { x: (west.x + east.x) / 2, y: west.y };
@@ -85,7 +102,9 @@ test('the map filters by a tapped country, and follows double-tap, pan and pinch
   const touch = (type, spread) =>
     screen.send('Input.dispatchTouchEvent', {
       type,
-      touchPoints: spread ? [-1, 1].map((side, id) => ({ id, x: algeria.x + side * spread, y: algeria.y - 90 })) : [],
+      touchPoints: spread
+        ? [-1, 1].map((side, id) => ({ id, x: algeria.x + side * spread, y: algeria.y - 90 }))
+        : [],
     });
   await touch('touchStart', 100);
   for (let spread = 90; spread >= 30; spread -= 10) await touch('touchMove', spread);

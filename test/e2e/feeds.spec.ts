@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 
-import { addFeed } from '@/backend/feeds/add';
 import { readOpml, writeOpml } from '@/backend/feeds/opml';
 
 import { expect } from './fixtures';
@@ -12,12 +11,18 @@ const items = [
   { title: 'Football final tonight', link: '/3' },
 ];
 
-test('acceptance 8: an RSS feed with the keyword "energy" shows its matches on Atlas', async ({ page, open, site }) => {
+test('acceptance 8: an RSS feed with the keyword "energy" shows its matches on Atlas', async ({
+  page,
+  open,
+  site,
+}) => {
   await open();
   await expect(page.getByText('Add a feed to start watching.')).toBeVisible();
   await page.getByRole('button', { name: 'Add a feed' }).click();
   await page.getByRole('textbox', { name: 'Keywords' }).fill('energy');
-  await page.getByRole('textbox', { name: 'Address' }).fill(site.serve('/', (_, response) => response.send('Hello')));
+  await page
+    .getByRole('textbox', { name: 'Address' })
+    .fill(site.serve('/', (_, response) => response.send('Hello')));
   await page.getByRole('button', { name: 'Add feed' }).click();
   await expect(page.getByRole('alert')).toContainText('That page is not a feed');
 
@@ -28,19 +33,27 @@ test('acceptance 8: an RSS feed with the keyword "energy" shows its matches on A
 
   await expect(page.getByRole('button', { name: /^Energy prices ease, Wire/ })).toBeVisible();
   await expect(
-    page.getByRole('group', { name: 'World map' }).getByRole('button', { name: 'New energy port opens, high priority' }),
+    page
+      .getByRole('group', { name: 'World map' })
+      .getByRole('button', { name: 'New energy port opens, high priority' }),
   ).toBeVisible();
   await expect(page.getByText('Football final tonight')).toHaveCount(0);
 });
 
-test('a feed is edited, paused and removed in Cartographer', async ({ page, open, site, user }) => {
-  await addFeed(user, { sourceType: 'rss', url: site.publish('Wire', items), keywords: ['energy'] });
+test('a feed is edited, paused and removed in Cartographer', async ({ page, open, site, user, feeds }) => {
+  await feeds.add.mutate({
+    sourceType: 'rss',
+    url: site.publish('Wire', items),
+    keywords: ['energy'],
+  });
   await open();
   await page.getByRole('tab', { name: 'Cartographer' }).click();
   await page.getByRole('button', { name: /^Wire, energy, Synced/ }).click();
   await page.getByRole('textbox', { name: 'Keywords' }).fill('football');
   await page.getByRole('button', { name: 'Save' }).click();
-  await expect.poll(() => user.list('signals')).toMatchObject([{ title: 'Football final tonight' }]);
+  await expect
+    .poll(() => user.list('signals'))
+    .toMatchObject([{ title: 'Football final tonight' }]);
 
   await page.getByRole('button', { name: 'Pause Wire' }).click();
   await page.getByRole('button', { name: 'Wire, football, Paused' }).click();
@@ -51,8 +64,13 @@ test('a feed is edited, paused and removed in Cartographer', async ({ page, open
 });
 
 test('chosen feeds are imported from OPML and exported again', async ({ page, open, site }) => {
-  const [wanted, unwanted] = ['Wanted', 'Spare'].map((title) => ({ title, url: site.publish(title, items) }));
-  const buffer = Buffer.from(writeOpml([wanted, unwanted, { title: 'Gone', url: `${site.url}/gone` }]));
+  const [wanted, unwanted] = ['Wanted', 'Spare'].map((title) => ({
+    title,
+    url: site.publish(title, items),
+  }));
+  const buffer = Buffer.from(
+    writeOpml([wanted, unwanted, { title: 'Gone', url: `${site.url}/gone` }]),
+  );
   await open();
   await page.getByRole('tab', { name: 'Cartographer' }).click();
   await page.getByRole('button', { name: 'Import from OPML' }).click();
@@ -61,7 +79,9 @@ test('chosen feeds are imported from OPML and exported again', async ({ page, op
   await (await chooser).setFiles({ name: 'feeds.opml', mimeType: 'text/xml', buffer });
   await page.getByRole('checkbox', { name: /^Spare/ }).click();
   await page.getByRole('button', { name: 'Add 2 feeds' }).click();
-  await expect(page.getByRole('checkbox', { name: /^Gone, There is nothing at that address/ })).toBeVisible();
+  await expect(
+    page.getByRole('checkbox', { name: /^Gone, There is nothing at that address/ }),
+  ).toBeVisible();
   await page.getByRole('button', { name: 'Close' }).click();
 
   const download = page.waitForEvent('download');

@@ -9,7 +9,9 @@ export async function startNewsSite() {
   const requests: { path: string; status: number }[] = [];
   const server = await listen(
     express().use((request, response, next) => {
-      response.on('finish', () => requests.push({ path: request.path, status: response.statusCode }));
+      response.on('finish', () =>
+        requests.push({ path: request.path, status: response.statusCode }),
+      );
       return pages.has(request.path) ? pages.get(request.path)(request, response, next) : next();
     }),
   );
@@ -23,6 +25,8 @@ export async function startNewsSite() {
     serve,
     /** Serves a feed under its name, and returns its address. */
     publish: (name: string, items: RssItem[]) =>
-      serve(`/${name}.xml`, (_request, response) => response.type('xml').send(writeRss(name, items))),
+      serve(`/${name}.xml`, (_request, response) =>
+        response.type('xml').send(writeRss(name, items)),
+      ),
   };
 }

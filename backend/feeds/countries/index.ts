@@ -65,6 +65,8 @@ function fitsContext(mention: Mention, all: Mention[], text: string): boolean {
   // "In Georgia" fits the American state as well.
   if (code === 'GE') return namesNeighbour && !others.some((other) => other.code === 'US');
   if (PLACE_BEFORE.test(before) || STATE_AFTER.test(after)) return true;
+  // French headlines open with their place: "Chili : ...".
+  if (!before && /^\s:/.test(after)) return true;
   return namesNeighbour && !/\p{Lu}\p{Ll}+ $/u.test(before);
 }
 

@@ -1,14 +1,16 @@
 /** Each table reads "CODE word, word; CODE word". They add what CLDR and world-countries lack. */
 
 export const OTHER_NAMES = `
-AE UAE, Émirats, VAE; BA Bosnia, Bosnie, Bosnien; BY Weißrussland, Bélarus;
+AE UAE, Émirats, Emirate, Emiraten, VAE; BA Bosnia, Bosnie, Bosnien; BY Weißrussland, Bélarus;
 CD DRC, RDC, DR Congo, RD Congo, DR Kongo, Democratic Republic of Congo, eastern Congo, Ostkongo,
 République démocratique du Congo, Demokratische Republik Kongo, Demokratischen Republik Kongo;
 CG Republic of Congo; CF Centrafrique; CI Elfenbeinküste; CZ Czech Republic;
 GB UK, U K, Britain, Great Britain, England, Scotland, Wales, Northern Ireland, Grande-Bretagne,
-Angleterre, Écosse, Pays de Galles, Irlande du Nord, Großbritannien, Schottland, Nordirland;
+Angleterre, Écosse, Pays de Galles, Irlande du Nord, Großbritannien, Schottland, Nordirland,
+Vereinigten Königreich, Vereinigte Königreich;
 MM Burma; MD Moldau; MK Macedonia; PS Palestine, Palästina; SZ Swaziland; TL East Timor; TR Turkey;
-TT Trinidad; US US, U S, USA, America; VA Vatican, Vatikan, Holy See`;
+NL Niederlanden; TT Trinidad; US US, U S, USA, America, Vereinigten Staaten;
+VA Vatican, Vatikan, Holy See`;
 
 export const OTHER_ADJECTIVES = `
 AR Argentinian; BA Bosnian; DE Deutsche, Deutschen; DK Dane; DO Dominican;
@@ -59,9 +61,10 @@ Nordrhein-Westfalen, NRW, Rheinland-Pfalz, Saarland, Sachsen, Schleswig-Holstein
 ES Andalusia, Catalonia, Catalogne, Katalonien, Mallorca; FR Alsace, Corsica, Normandie, Normandy;
 ID Bali, Sumatra, Sulawesi; IN Assam, Bihar, Gujarat, Karnataka, Kerala, Maharashtra, Rajasthan,
 Tamil Nadu, Uttar Pradesh, West Bengal; IT Sicily, Sicile, Sizilien, Sardinia, Tuscany;
+NG Niger Delta, Niger State;
 PS Gaza, Gazastreifen, West Bank, Cisjordanie, Westjordanland; RU Siberia, Chechnya; SD Darfur`;
 
-/** Besides capitals under their English names. */
+/** A city only backs up a country that is named. These add to the capitals' English names. */
 export const CITIES = `
 AE Dubai; AT Wien; AU Sydney, Melbourne, Brisbane; BR São Paulo, Rio de Janeiro;
 CA Toronto, Montreal, Vancouver, Calgary, Edmonton, Winnipeg; CH Zurich, Geneva, Genève, Genf;
@@ -79,7 +82,7 @@ ZA Johannesburg`;
 /** Names that are also a person, a thing or another place, and so need their context to count. */
 export const DOUBTFUL = `
 Jordan, Chad, Georgia, Georgian, Géorgie, Island, Chili, Maurice, Malte, Grenade, Salvador, Jersey,
-Montserrat, Virginia, Montana, Maine, Sofia, Santiago, Lima, Wellington, Niger`;
+Montserrat, Virginia, Montana, Maine`;
 
 /** What holds a country's word, or is listed as a capital, and says nothing sure about it. */
 export const NOT_COUNTRIES = `
@@ -88,7 +91,8 @@ Central America, Central American, Pan American, Captain America, Copa America, 
 American Express, sud-américain, nord-américain, latino-américain, Indian Ocean, océan Indien,
 Indischer Ozean, Indischen Ozean, West Indian, American Indian, Indian Wells, Gulf of Mexico,
 golfe du Mexique, Golf von Mexiko, Gulf of Guinea, Gulf of Oman, South China Sea, East China Sea,
-mer de Chine, Sea of Japan, English Channel, Guinea pig, Guinea worm, Guinea fowl, cochon d'Inde,
+mer de Chine, Sea of Japan, English Channel, Niger River,
+Guinea pig, Guinea worm, Guinea fowl, cochon d'Inde,
 French fries, French toast, French bulldog, French Quarter, German shepherd, German measles,
 berger allemand, Spanish flu, grippe espagnole, Japanese encephalitis, Greek yogurt, Swiss cheese,
 Russian roulette, montagnes russes, Dutch oven, Brazil nut, Panama Papers, Panama City Beach,

@@ -1,5 +1,7 @@
 import * as chrono from 'chrono-node';
 
+import { DAY } from '@/constants/time';
+
 const ISO = /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?) ?(Z|[+-]\d\d:?\d\d)?)?$/i;
 const RFC_822 =
   /^(?:\p{L}+\.?, ?)?(\d\d? [a-z]{3} \d\d(?:\d\d)? \d\d?:\d\d(?::\d\d)? (?:[+-]\d\d:?\d\d|GMT|UTC?|Z|[ECMP][SD]T))$/iu;
@@ -18,9 +20,16 @@ export function readDate(written = ''): number | null {
 
 function readFreeDate(text: string): number | null {
   if (AMBIGUOUS.test(text)) return null;
-  for (const language of /^\d+\./.test(text) ? [chrono.de] : [chrono.en, chrono.fr, chrono.de]) {
-    const start = language.parse(text, { timezone: 0 })[0]?.start;
-    if (start?.isCertain('year') && start.isCertain('day')) return start.date().getTime();
+  const german = [chrono.de, text.replace(/^(\d+) /, '$1. ')] as const;
+  const readings = /^\d+\./.test(text)
+    ? [german]
+    : ([[chrono.en, text], [chrono.fr, text], german] as const);
+  for (const [language, spelling] of readings) {
+    const start = language.parse(spelling, { timezone: 0 })[0]?.start;
+    if (!start?.isCertain('year') || !start.isCertain('day')) continue;
+    const at = start.date().getTime();
+    // Without a time, chrono assumes noon.
+    return start.isCertain('hour') ? at : at - (at % DAY);
   }
   return null;
 }

@@ -18,7 +18,9 @@ test.each([
   ['One<br>two', 'One two'],
 ])('the title %j loses neither itself nor its neighbours', (written, title) => {
   expect(
-    entriesOf(`<item><title>${written}</title><link>a?b=1&copy=2</link></item><item><title>Next</title></item>`),
+    entriesOf(
+      `<item><title>${written}</title><link>a?b=1&copy=2</link></item><item><title>Next</title></item>`,
+    ),
   ).toMatchObject([{ title, link: 'https://example.com/news/a?b=1&copy=2' }, { title: 'Next' }]);
 });
 
@@ -40,10 +42,13 @@ test.each([
 });
 
 test('Atom is read with any prefix, and links follow xml:base', () => {
-  const body = Buffer.from(`<a:feed xmlns:a="http://www.w3.org/2005/Atom" xml:base="https://example.com/x/">
+  const body =
+    Buffer.from(`<a:feed xmlns:a="http://www.w3.org/2005/Atom" xml:base="https://example.com/x/">
     <a:entry><a:title type="xhtml"><div>A <em>b</em></div></a:title>
     <a:link rel="edit" href="no"/><a:link href="yes"/></a:entry></a:feed>`);
-  expect(readFeed({ body }).entries).toMatchObject([{ title: 'A b', link: 'https://example.com/x/yes' }]);
+  expect(readFeed({ body }).entries).toMatchObject([
+    { title: 'A b', link: 'https://example.com/x/yes' },
+  ]);
 });
 
 test.each([

@@ -42,7 +42,10 @@ export const Land = memo(function Land({ counts, chosenCountry, live, settled, f
       <Path key={shade} fill={shade} d={outlineOf((code) => levelOf(code) === level)} />
     ));
     const chosen = outlineOf((code) => code === chosenCountry);
-    return [...shades, <Path key="chosen" fill={colors.goldDeep} stroke={colors.gold} d={chosen} />];
+    return [
+      ...shades,
+      <Path key="chosen" fill={colors.goldDeep} stroke={colors.gold} d={chosen} />,
+    ];
   }, [counts, chosenCountry]);
 
   const [width, height] = [frame.width / settled.zoom, frame.height / settled.zoom];
