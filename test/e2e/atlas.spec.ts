@@ -17,6 +17,7 @@ test('one tap fills the empty Atlas, and a cluster leads to a signal and its cha
 }) => {
   await open();
   await page.getByRole('button', { name: 'Watch current events' }).click();
+  await expect(pin(page, 'Trade ministers meet in Addis Ababa')).toBeVisible();
   await pin(page, /stories in this area/).click();
   await expect(page.getByRole('button', { name: /north of Crete, Earth Watch/ })).toBeVisible();
   await pin(page, 'M 4.8 earthquake north of Crete').click();
@@ -34,16 +35,20 @@ test('chips filter map and list, new items arrive live, and pins stay offline', 
   context,
   open,
   site,
-  feeds,
+  api,
 }) => {
   const story = (link) => ({ title: 'Germany fast-tracks its grid bill', link });
   const port = { title: 'Port opens', link: '/port', point: [38.7, -9.1] };
-  await feeds.add.mutate({
+  await api.feeds.add.mutate({
     sourceType: 'rss',
     url: site.publish('One', [story('/1'), port]),
     keywords: [],
   });
-  const id = await feeds.add.mutate({ sourceType: 'rss', url: site.publish('Two', [story('/2')]), keywords: [] });
+  const id = await api.feeds.add.mutate({
+    sourceType: 'rss',
+    url: site.publish('Two', [story('/2')]),
+    keywords: [],
+  });
   await open();
   await expect(page.getByRole('button', { name: /grid bill, 2 sources/ })).toBeVisible();
   await expect(pin(page, 'Port opens')).toBeVisible();
@@ -51,7 +56,7 @@ test('chips filter map and list, new items arrive live, and pins stay offline', 
   await page.getByRole('radio', { name: 'Two' }).click();
   await expect(pin(page, 'Port opens')).toHaveCount(0);
   site.publish('Two', [{ title: 'Just in', link: '/new' }]);
-  await feeds.sync.mutate({ id });
+  await api.feeds.sync.mutate({ id });
   await expect(page.getByText('Just in')).toBeVisible();
 
   await context.setOffline(true);
@@ -68,7 +73,7 @@ test('the map filters by a tapped country, and follows double-tap, pan and pinch
   context,
   open,
   site,
-  feeds,
+  api,
 }) => {
   const url = site.publish('Wire', [
     { title: 'West', link: '/w', point: [28, -17] },
@@ -76,7 +81,7 @@ test('the map filters by a tapped country, and follows double-tap, pan and pinch
     { title: 'Algeria signs an accord', link: '/a' },
     { title: 'Chipmakers cut orders', link: '/c' },
   ]);
-  await feeds.add.mutate({ sourceType: 'rss', url, keywords: [] });
+  await api.feeds.add.mutate({ sourceType: 'rss', url, keywords: [] });
   await open();
   const [west, east] = [await centreOf(pin(page, 'West')), await centreOf(pin(page, 'East'))];
   const algeria = { x: (west.x + east.x) / 2, y: west.y };

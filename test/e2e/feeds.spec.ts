@@ -40,8 +40,14 @@ test('acceptance 8: an RSS feed with the keyword "energy" shows its matches on A
   await expect(page.getByText('Football final tonight')).toHaveCount(0);
 });
 
-test('a feed is edited, paused and removed in Cartographer', async ({ page, open, site, user, feeds }) => {
-  await feeds.add.mutate({
+test('a feed is edited, paused and removed in Cartographer', async ({
+  page,
+  open,
+  site,
+  user,
+  api,
+}) => {
+  await api.feeds.add.mutate({
     sourceType: 'rss',
     url: site.publish('Wire', items),
     keywords: ['energy'],

@@ -1,4 +1,4 @@
-import { memo, useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { memo, useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -8,7 +8,15 @@ import type { AtlasContent, Focus } from '@/domain/signals/atlas';
 import { useText } from '@/hooks/use-text';
 
 import { openSignal } from '../open-signal';
-import { fittedTo, MAX_ZOOM, zoomedAt, type Camera, type Point, type Size } from './camera';
+import {
+  confined,
+  fittedTo,
+  MAX_ZOOM,
+  zoomedAt,
+  type Camera,
+  type Point,
+  type Size,
+} from './camera';
 import { clustererFor, type Cluster } from './clusters';
 import { Land } from './Land';
 import { Pins } from './Pins';
@@ -48,11 +56,25 @@ export const WorldMap = memo(function WorldMap(props: WorldMapProps) {
     [content, onFocus],
   );
   const [first] = useState(() => overviewOf(content, view));
-  const { live, settled, isDragged, glideTo, panAndPinch, taps } = useCamera(first, view, tapLand);
+  const { live, settled, goal, isDragged, glideTo, panAndPinch, taps } = useCamera(
+    first,
+    view,
+    tapLand,
+  );
 
-  const showAll = useEffectEvent(() => glideTo(overviewOf(content, view)));
+  const overview = useRef(first);
+  const showAll = useEffectEvent(() => {
+    overview.current = overviewOf(content, view);
+    glideTo(overview.current);
+  });
+  // A banner or the mini player resizes the view, which must not undo the user's own moves.
+  const refit = useEffectEvent(() => {
+    if (goal.get().x === overview.current.x) showAll();
+    else glideTo(confined(goal.get(), view));
+  });
   const hasPlaces = content.pinned.length + content.countries.size > 0;
-  useEffect(() => showAll(), [subject, hasPlaces, view]);
+  useEffect(() => refit(), [view]);
+  useEffect(() => showAll(), [subject, hasPlaces]);
 
   const open = useCallback(
     ({ pins }: Cluster) => {

@@ -18,6 +18,8 @@ interface CameraControl {
   live: LiveCamera;
   /** Where it last came to rest. React draws only then. */
   settled: Camera;
+  /** Where it last set out for. */
+  goal: SharedValue<Camera>;
   isDragged: SharedValue<boolean>;
   glideTo: (camera: Camera) => void;
   panAndPinch: ComposedGesture;
@@ -38,6 +40,7 @@ export function useCamera(
   const x = useSharedValue(first.x);
   const y = useSharedValue(first.y);
   const zoom = useSharedValue(first.zoom);
+  const goal = useSharedValue(first);
   const glide = useSharedValue(0);
   const activeGestures = useSharedValue(0);
   const isDragged = useSharedValue(false);
@@ -55,6 +58,7 @@ export function useCamera(
     };
     const glideTo = (camera: Camera): void => {
       'worklet';
+      goal.set(camera);
       x.set(withTiming(camera.x, GLIDE));
       y.set(withTiming(camera.y, GLIDE));
       zoom.set(withTiming(camera.zoom, GLIDE));
@@ -68,7 +72,7 @@ export function useCamera(
       );
     };
     return { current, jumpTo, glideTo, live: { x, y, zoom } };
-  }, [x, y, zoom, glide, isDragged]);
+  }, [x, y, zoom, goal, glide, isDragged]);
 
   const panAndPinch = useMemo(() => {
     const { current, jumpTo, glideTo, live } = moves;
@@ -117,5 +121,5 @@ export function useCamera(
     );
   }, [moves, view, onTap]);
 
-  return { live: moves.live, glideTo: moves.glideTo, settled, isDragged, panAndPinch, taps };
+  return { live: moves.live, glideTo: moves.glideTo, settled, goal, isDragged, panAndPinch, taps };
 }
