@@ -1,4 +1,4 @@
-import { memo, useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -9,7 +9,7 @@ import { useText } from '@/hooks/use-text';
 
 import { openSignal } from '../open-signal';
 import {
-  confined,
+  isSameCamera,
   fittedTo,
   MAX_ZOOM,
   zoomedAt,
@@ -55,26 +55,18 @@ export const WorldMap = memo(function WorldMap(props: WorldMapProps) {
     },
     [content, onFocus],
   );
-  const [first] = useState(() => overviewOf(content, view));
-  const { live, settled, goal, isDragged, glideTo, panAndPinch, taps } = useCamera(
-    first,
-    view,
-    tapLand,
-  );
+  const overview = useMemo(() => overviewOf(content, view), [content, view]);
+  const camera = useCamera(overview, view, tapLand);
+  const { live, settled, goal, isDragged, glideTo, panAndPinch, taps } = camera;
 
-  const overview = useRef(first);
-  const showAll = useEffectEvent(() => {
-    overview.current = overviewOf(content, view);
-    glideTo(overview.current);
-  });
-  // A banner or the mini player resizes the view, which must not undo the user's own moves.
-  const refit = useEffectEvent(() => {
-    if (goal.get().x === overview.current.x) showAll();
-    else glideTo(confined(goal.get(), view));
-  });
-  const hasPlaces = content.pinned.length + content.countries.size > 0;
-  useEffect(() => refit(), [view]);
-  useEffect(() => showAll(), [subject, hasPlaces]);
+  // The camera keeps everything in view until the user moves it, and again for a new subject.
+  const followed = useRef({ overview, subject });
+  useEffect(() => {
+    const isMoved = isDragged.get() || !isSameCamera(goal.get(), followed.current.overview);
+    if (isMoved && subject === followed.current.subject) return;
+    followed.current = { overview, subject };
+    if (!isSameCamera(goal.get(), overview)) glideTo(overview);
+  }, [overview, subject, goal, isDragged, glideTo]);
 
   const open = useCallback(
     ({ pins }: Cluster) => {
@@ -87,8 +79,7 @@ export const WorldMap = memo(function WorldMap(props: WorldMapProps) {
     [isDragged, glideTo, onFocus, view],
   );
   const zoomBy = (factor: number): void => {
-    const camera = { x: live.x.get(), y: live.y.get(), zoom: live.zoom.get() };
-    glideTo(zoomedAt(camera, factor, { x: view.width / 2, y: view.height / 2 }, view));
+    glideTo(zoomedAt(goal.get(), factor, { x: view.width / 2, y: view.height / 2 }, view));
   };
 
   const layer = { live, settled, frame };
@@ -104,7 +95,7 @@ export const WorldMap = memo(function WorldMap(props: WorldMapProps) {
           <Pins clusters={clustersAt(settled.zoom)} onOpen={open} {...layer} />
         </View>
       </GestureDetector>
-      {hasPlaces && (
+      {content.stories.length > 0 && (
         <View style={[styles.zoom, { bottom: covered + space.sm }]}>
           <IconButton
             kind="bare"

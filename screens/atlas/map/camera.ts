@@ -53,7 +53,7 @@ export function zoomedAt(camera: Camera, factor: number, focus: Point, view: Siz
   return confined({ x, y, zoom }, view);
 }
 
-export function centredOn(point: Point, wantedZoom: number, view: Size): Camera {
+function centredOn(point: Point, wantedZoom: number, view: Size): Camera {
   const zoom = zoomWithin(wantedZoom, view);
   return confined(
     { zoom, x: view.width / 2 - point.x * zoom, y: view.height / 2 - point.y * zoom },
@@ -84,4 +84,8 @@ export function worldPointAt(point: Point, { x, y, zoom }: Camera): Point {
 export function isInView(point: Point, camera: Camera, view: Size, margin = 0): boolean {
   const [x, y] = [point.x * camera.zoom + camera.x, point.y * camera.zoom + camera.y];
   return x > -margin && x < view.width + margin && y > -margin && y < view.height + margin;
+}
+
+export function isSameCamera(a: Camera, b: Camera): boolean {
+  return a.x === b.x && a.y === b.y && a.zoom === b.zoom;
 }

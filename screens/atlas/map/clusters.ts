@@ -12,14 +12,18 @@ export interface Cluster extends Point {
 }
 
 const APART = 46;
-/** Levels count doublings from a world half as wide as WORLD, which fits the narrowest phone. */
-const levelOf = (zoom: number): number => Math.max(0, Math.floor(Math.log2(zoom) + 1.15));
+/** The world's width at the first level, which fits a phone. Each further level doubles it. */
+const FIRST_WIDTH = 340;
+
+function levelOf(zoom: number): number {
+  return Math.max(0, Math.floor(Math.log2((zoom * WORLD) / FIRST_WIDTH)));
+}
 
 /** Gives the clusters at any zoom, and the same objects for zooms of one level. */
 export function clustererFor(pins: readonly PinnedStory[]): (zoom: number) => Cluster[] {
   const index = new Supercluster<PinnedStory>({
     radius: APART,
-    extent: WORLD / 2,
+    extent: FIRST_WIDTH,
     maxZoom: levelOf(MAX_ZOOM),
   }).load(
     pins.map((pin) => ({
