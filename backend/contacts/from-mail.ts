@@ -3,6 +3,7 @@ import { learnCadence } from '@/domain/contacts/cadence';
 import { chunk, groupBy } from '@/domain/lists';
 import type { SyncedMessage } from '@/types/message';
 
+import { inTurn } from '../in-turn';
 import { derivedId } from '../keys';
 import type { UserScope } from '../records/user-scope';
 import { recordInteractions } from './interactions';
@@ -54,7 +55,7 @@ export async function learnFromMail(
     exchanges.filter(({ email }) => !contacts.has(email) && !NOT_A_PERSON.test(email)),
     ({ email }) => derivedId('correspondent', email),
   );
-  for (const some of chunk([...strangers], PEOPLE_PER_TRANSACTION)) await propose(user, some);
+  for (const some of chunk([...strangers], PEOPLE_PER_TRANSACTION)) await inTurn(`${user.uid}/proposals`, () => propose(user, some));
 }
 
 function exchangesOf(message: SyncedMessage): Exchange[] {
