@@ -55,7 +55,8 @@ export async function learnFromMail(
     exchanges.filter(({ email }) => !contacts.has(email) && !NOT_A_PERSON.test(email)),
     ({ email }) => derivedId('correspondent', email),
   );
-  for (const some of chunk([...strangers], PEOPLE_PER_TRANSACTION)) await inTurn(`${user.uid}/proposals`, () => propose(user, some));
+  for (const some of chunk([...strangers], PEOPLE_PER_TRANSACTION))
+    await inTurn(`${user.uid}/proposals`, () => propose(user, some));
 }
 
 function exchangesOf(message: SyncedMessage): Exchange[] {

@@ -25,7 +25,7 @@ export const arbiter: typeof english = {
   noContactYet: 'Noch kein Kontakt',
   every_one: 'täglich',
   every_other: 'alle {{count}} Tage',
-  followUp: 'Nachricht entwerfen',
+  followUp: 'Nachfassen',
   weSpoke: 'Gesprochen',
   spokeWith: 'Notiert: Sie haben heute mit {{name}} gesprochen.',
   showMore: 'Mehr anzeigen',

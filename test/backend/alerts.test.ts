@@ -13,9 +13,16 @@ async function setUp(profile = {}) {
     ...backend,
     user,
     api,
-    addContact: (id, days, more = {}) => user.put('contacts', id, { name: id, lastInteractionAt: clock.now - days * DAY, ...more }),
+    addContact: (id, days, more = {}) =>
+      user.put('contacts', id, { name: id, lastInteractionAt: clock.now - days * DAY, ...more }),
     addPromise: (id, dueIn, more = {}) =>
-      user.put('commitments', id, { direction: 'owe', text: id, dueAt: clock.now + dueIn, createdAt: clock.now, ...more }),
+      user.put('commitments', id, {
+        direction: 'owe',
+        text: id,
+        dueAt: clock.now + dueIn,
+        createdAt: clock.now,
+        ...more,
+      }),
     async alertedAfter(elapsed = 0) {
       clock.now += elapsed;
       await Promise.all([backend.runJob(user, 'alerts'), backend.runJob(user, 'alerts')]);
@@ -59,11 +66,15 @@ test('a check asked for by the app plans the next one for a due time that is nea
   await api.contacts.alerts.check();
   clock.now += 11 * MINUTE;
   await runDueJobs();
-  expect(await user.list('alerts', (all) => all.where('kind', '==', 'action'))).toMatchObject([{ body: 'soon' }]);
+  expect(await user.list('alerts', (all) => all.where('kind', '==', 'action'))).toMatchObject([
+    { body: 'soon' },
+  ]);
 });
 
 test('each alert obeys its switch', async () => {
-  const { addContact, addPromise, alertedAfter } = await setUp({ alerts: { action: false, drift: false, signal: true } });
+  const { addContact, addPromise, alertedAfter } = await setUp({
+    alerts: { action: false, drift: false, signal: true },
+  });
   await addContact('jonas', 48);
   await addPromise('late', -DAY);
   expect(await alertedAfter()).toEqual([]);
@@ -71,7 +82,13 @@ test('each alert obeys its switch', async () => {
 
 test('the quietest contacts are current without waiting for the job', async () => {
   const { user, addContact } = await setUp();
-  await Promise.all([addContact('a', 33), addContact('b', 90), addContact('c', 48), addContact('d', 3), addContact('e', 90, { muted: true })]);
+  await Promise.all([
+    addContact('a', 33),
+    addContact('b', 90),
+    addContact('c', 48),
+    addContact('d', 3),
+    addContact('e', 90, { muted: true }),
+  ]);
   expect((await quietContacts(user, 2)).map(({ id }) => id)).toEqual(['b', 'c']);
   expect(await countQuietContacts(user)).toBe(3);
 });

@@ -23,14 +23,20 @@ async function catchNotifications(page, permission) {
   return () => page.evaluate('shown.map(({ title }) => title)');
 }
 
-test('acceptance 6: drift is 0.60 after 48 days on a cadence of 30, and one alert fires', async ({ page, user, open }) => {
+test('acceptance 6: drift is 0.60 after 48 days on a cadence of 30, and one alert fires', async ({
+  page,
+  user,
+  open,
+}) => {
   const notifications = await catchNotifications(page, 'granted');
   await user.put('contacts', 'jonas', jonas());
   await open();
   await page.getByRole('tab', { name: 'Arbiter' }).click();
   await expect(page.getByRole('button', { name: /^Jonas Weber, 0\.60/ })).toBeVisible();
   await expect.poll(notifications).toEqual(['Jonas Weber has gone quiet']);
-  await expect.poll(async () => (await user.get('users', user.uid)).deviceToken).toMatch(/^browser:/);
+  await expect
+    .poll(async () => (await user.get('users', user.uid)).deviceToken)
+    .toMatch(/^browser:/);
 
   await page.evaluate('shown[0].onclick()');
   await expect(page.getByRole('heading', { name: 'Jonas Weber' })).toBeVisible();
@@ -44,7 +50,11 @@ test('the switches say when the system blocks notifications', async ({ page, ope
   await expect(page.getByRole('switch', { name: /blocked by system/ })).toHaveCount(3);
 });
 
-test('a contact is added, found, spoken to, merged, edited and muted', async ({ page, user, open }) => {
+test('a contact is added, found, spoken to, merged, edited and muted', async ({
+  page,
+  user,
+  open,
+}) => {
   const button = (name) => page.getByRole('button', { name, exact: true });
   await user.put('contacts', 'jonas', jonas());
   await open('/arbiter');
@@ -74,15 +84,22 @@ test('a contact is added, found, spoken to, merged, edited and muted', async ({ 
   await page.getByRole('switch', { name: /^Mute/ }).click();
   await expect
     .poll(() => user.list('contacts'))
-    .toMatchObject([{ cadenceDays: 14, muted: true, emails: ['jonas@example.org', 'weber@example.org'] }]);
+    .toMatchObject([
+      { cadenceDays: 14, muted: true, emails: ['jonas@example.org', 'weber@example.org'] },
+    ]);
 });
 
-test('an import is previewed, names its bad row, and adds nothing the second time', async ({ page, open }) => {
+test('an import is previewed, names its bad row, and adds nothing the second time', async ({
+  page,
+  open,
+}) => {
   async function chooseFile() {
     await page.getByRole('button', { name: 'Import contacts' }).click();
     const chooser = page.waitForEvent('filechooser');
     await page.getByRole('button', { name: 'Choose a file' }).click();
-    const buffer = Buffer.from('Name;E-Mail\nAnn Lee;ann@example.org\n;oops\nBo Lind;bo@example.org');
+    const buffer = Buffer.from(
+      'Name;E-Mail\nAnn Lee;ann@example.org\n;oops\nBo Lind;bo@example.org',
+    );
     await (await chooser).setFiles({ name: 'contacts.csv', mimeType: 'text/csv', buffer });
   }
   await open('/arbiter');
@@ -96,7 +113,12 @@ test('an import is previewed, names its bad row, and adds nothing the second tim
 
 test('proposed people are accepted in one go', async ({ page, user, open }) => {
   await user.writeEach(['Ann', 'Bo', 'Cy'], (transaction, name) =>
-    transaction.put('contactProposals', name, { name, email: `${name.toLowerCase()}@example.org`, cadenceDays: 14, lastInteractionAt: Date.now() - DAY }),
+    transaction.put('contactProposals', name, {
+      name,
+      email: `${name.toLowerCase()}@example.org`,
+      cadenceDays: 14,
+      lastInteractionAt: Date.now() - DAY,
+    }),
   );
   await open('/arbiter');
   await page.getByRole('button', { name: /^3 people found in your mail/ }).click();

@@ -29,13 +29,20 @@ const patterns = Object.entries(HEADERS).map(
   ([field, source]) => [field as Field, new RegExp(`^(?:${source})$`)] as const,
 );
 
+/** Puts the main address first, wherever its column stands. */
+function rankOf(header: string): number {
+  return /se[ck][ou]nd/.test(header) ? 2 : Number(/\d+/.exec(header)?.[0] ?? 1);
+}
+
 /** Where each field stands, if this row is a header. Case, accents and punctuation do not count. */
 export function columnsOf(row: readonly string[]): Columns {
+  const headers = row.map((cell) => (foldText(cell).match(/[a-z]+|\d+/g) ?? []).join(' '));
   const columns: Columns = {};
-  row.forEach((cell, index) => {
-    const words = (foldText(cell.slice(0, 100)).match(/[a-z]+|\d+/g) ?? []).join(' ');
-    const field = patterns.find(([, pattern]) => pattern.test(words))?.[0];
+  for (const [index, header] of [...headers.entries()].sort(
+    (a, b) => rankOf(a[1]) - rankOf(b[1]),
+  )) {
+    const field = patterns.find(([, pattern]) => pattern.test(header))?.[0];
     if (field) (columns[field] ??= []).push(index);
-  });
+  }
   return columns;
 }

@@ -63,7 +63,7 @@ function findHeader(lines: string[]): Header {
 }
 
 function addRow(list: CardList, line: number, cells: string[], header: Header): void {
-  const filled = cells.filter((cell) => cell.trim());
+  const filled = cells.filter((cell) => /[\p{L}\p{N}]/u.test(cell));
   const repeatsHeader = cells.every((cell, index) => cell === header.cells[index]);
   if (filled.length === 0 || repeatsHeader) return;
   const source = filled.slice(0, 3).join(', ');

@@ -28,7 +28,7 @@ describe('CSV', () => {
       'Thunderbird in German':
         'Vorname\tNachname\tAnzeigename\tPrimäre E-Mail-Adresse\tOrganisation\nÉlodie\tMüller\t\te@example.org\tHelvane',
       'a title, blank rows and other letter case':
-        'sep=;\nName;;\n;;\n NAME ; EMAIL ; company\n\n Élodie  Müller ; Élodie <E@Example.org> ;Helvane\n;;\n',
+        'sep=;\nName;;\n;;\n NAME ; EMAIL ; company\n\n Élodie  Müller ; Élodie <E@Example.org> ;Helvane\n;;\n---\n',
     }),
   )('reads %s', (_source, text) => {
     expect(read(text)).toEqual({ cards: [elodie], problems: [] });
@@ -39,12 +39,24 @@ describe('CSV', () => {
     ['utf8', '\ufeff'],
     ['utf16le', '\ufeff'],
   ])('reads %s', (encoding, mark) => {
-    expect(read(`${mark}Name,Email,Company\nÉlodie Müller,e@example.org,Helvane\n`, encoding).cards).toEqual([elodie]);
+    expect(
+      read(`${mark}Name,Email,Company\nÉlodie Müller,e@example.org,Helvane\n`, encoding).cards,
+    ).toEqual([elodie]);
+  });
+
+  test('puts the main address first', () => {
+    const { cards } = read('E-mail 2 Address,E-mail Address\nb@example.org,a@example.org');
+    expect(cards[0].emails).toEqual(['a@example.org', 'b@example.org']);
   });
 
   test('names bad rows by their line, and loads the rest', () => {
-    const { cards, problems } = read('Name,Email,Notes\nAnn,ann@example.org,"two\nlines"\n,nonsense,\nDoe, John,j@example.org,hi\nBob,bob@,\n');
-    expect(cards.map(({ name, emails }) => [name, emails])).toEqual([['Ann', ['ann@example.org']], ['Bob', []]]);
+    const { cards, problems } = read(
+      'Name,Email,Notes\nAnn,ann@example.org,"two\nlines"\n,nonsense,\nDoe, John,j@example.org,hi\nBob,bob@,\n',
+    );
+    expect(cards.map(({ name, emails }) => [name, emails])).toEqual([
+      ['Ann', ['ann@example.org']],
+      ['Bob', []],
+    ]);
     expect(problems).toEqual([
       { line: 4, label: 'nonsense', reason: 'empty' },
       { line: 5, label: 'Doe, John, j@example.org', reason: 'extraCells' },
@@ -55,12 +67,19 @@ describe('CSV', () => {
 
 describe('vCard', () => {
   test('reads quoted-printable in its stated character set, and a name given in parts', () => {
-    const text = vCard('N;CHARSET=Windows-1252;ENCODING=QUOTED-PRINTABLE:M=FCller;=', '=C9lodie', 'item1.email;type="a:b":e@example.org', 'ORG:Helvane;Finance');
+    const text = vCard(
+      'N;CHARSET=Windows-1252;ENCODING=QUOTED-PRINTABLE:M=FCller;= ',
+      '=C9lodie',
+      'item1.email;type="a:b":e@example.org',
+      'ORG:Helvane;Finance',
+    );
     expect(read(text).cards).toEqual([elodie]);
   });
 
   test('skips and names a card that is cut off or empty', () => {
-    const { cards, problems } = read(`BEGIN:VCARD\r\nFN:Cut Off\r\n${vCard('FN:Whole')}${vCard('TEL:555')}`);
+    const { cards, problems } = read(
+      `BEGIN:VCARD\r\nFN:Cut Off\r\n${vCard('FN:Whole')}${vCard('TEL:555')}`,
+    );
     expect(cards.map(({ name }) => name)).toEqual(['Whole']);
     expect(problems).toEqual([
       { line: 1, label: 'Cut Off', reason: 'cutOff' },
@@ -69,7 +88,11 @@ describe('vCard', () => {
   });
 
   test('reads back what Dayward exports', () => {
-    const contact = { ...elodie, company: 'A; B, C', notes: `C:\\new\nEND:VCARD\n${'é😀 '.repeat(60)}end` };
+    const contact = {
+      ...elodie,
+      company: 'A; B, C',
+      notes: `C:\\new\nEND:VCARD\n${'é😀 '.repeat(60)}end`,
+    };
     expect(read(contactsToVCard([contact])).cards).toEqual([contact]);
   });
 });

@@ -39,8 +39,8 @@ function* unfoldedLines(text: string): Generator<Line> {
   let isQuotedPrintable = false;
   // An iPhone ends its lines with CR CR LF.
   for (const [index, part] of text.split(/\r{0,2}\n|\r/).entries()) {
-    const last = parts.at(-1) ?? '';
-    if (isQuotedPrintable && last.endsWith('=') && !BOUNDARY.test(part)) {
+    const last = isQuotedPrintable ? (parts.at(-1) ?? '').trimEnd() : '';
+    if (last.endsWith('=') && !BOUNDARY.test(part)) {
       parts.splice(-1, 1, last.slice(0, -1), part);
     } else if (/^[ \t]/.test(part) && !BOUNDARY.test(part)) {
       parts.push(part.slice(1));
