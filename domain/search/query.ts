@@ -49,16 +49,16 @@ export function parseQuery(text: string, locale: Locale): Query {
 
 function queryWord(spellings: string[], locale: Locale): QueryWord {
   const inflections = spellings.flatMap((spelling) => inflectionsOf(spelling, locale));
-  const starts = spellings.map((spelling) => ` ${spelling}`);
-  const wholes = spellings.map((spelling) => ` ${spelling} `);
   const beginnings = shortestOnly([...spellings, ...inflections.map(({ root }) => root)]);
-  const leads = beginnings.map((beginning) => ` ${beginning}`);
+  // Terms hold only letters and digits, so they need no escaping.
+  const anyForm = new RegExp(` (?:${beginnings.join('|')})`);
+  const beginning = new RegExp(` (?:${spellings.join('|')})`);
+  const whole = new RegExp(`${beginning.source} `);
   return {
     beginnings,
     fitIn(terms) {
-      const holds = (part: string): boolean => terms.includes(part);
-      if (!leads.some(holds)) return fit.none;
-      if (starts.some(holds)) return wholes.some(holds) ? fit.whole : fit.beginning;
+      if (!anyForm.test(terms)) return fit.none;
+      if (beginning.test(terms)) return whole.test(terms) ? fit.whole : fit.beginning;
       return inflections.some(({ occursIn }) => occursIn(terms)) ? fit.inflected : fit.none;
     },
   };

@@ -6,7 +6,7 @@ import { searchableOf, searchedCollections, type ResultType } from '@/domain/sea
 import type { Tables } from '../records/state';
 
 /** Short enough that typing never waits for it. */
-const SLICE_MS = 12;
+const SLICE_MS = 8;
 const RECORDS_PER_TURN = 32;
 
 export type DeviceMatch = Match & Ranked & { type: ResultType };

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/Chip';
@@ -40,7 +40,6 @@ export const ResultList = memo(function ResultList({
   isNarrowed,
   onNarrow,
 }: ResultListProps): ReactElement {
-  const t = useText();
   const list = useRef<FlashListRef<Item>>(null);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -51,22 +50,18 @@ export const ResultList = memo(function ResultList({
     ...(isNarrowed ? group.results : group.results.slice(0, SHOWN_PER_GROUP)),
   ]);
 
-  function renderItem({ item }: { item: Item }): ReactElement {
-    if (!('results' in item)) return <ResultRow result={item} query={query} />;
-    const name = t(`search.types.${item.type}`);
-    return (
-      <Row style={styles.heading}>
-        <SectionLabel style={styles.name}>{name}</SectionLabel>
-        {!isNarrowed && item.results.length > SHOWN_PER_GROUP && (
-          <Chip
-            label={t('search.more')}
-            spokenLabel={`${t('search.more')}: ${name}`}
-            onPress={() => onNarrow(item.type)}
-          />
-        )}
-      </Row>
-    );
-  }
+  const renderItem = useCallback(
+    ({ item }: { item: Item }) =>
+      'results' in item ? (
+        <GroupHeading
+          type={item.type}
+          onMore={!isNarrowed && item.results.length > SHOWN_PER_GROUP ? onNarrow : undefined}
+        />
+      ) : (
+        <ResultRow result={item} query={query} />
+      ),
+    [query, isNarrowed, onNarrow],
+  );
 
   return (
     <List
@@ -75,7 +70,28 @@ export const ResultList = memo(function ResultList({
       renderItem={renderItem}
       keyExtractor={keyOf}
       getItemType={kindOf}
+      // Each keystroke replaces every row, so hardly any is drawn ahead.
+      drawDistance={size.touch}
     />
+  );
+});
+
+const GroupHeading = memo(function GroupHeading({
+  type,
+  onMore,
+}: {
+  type: ResultType;
+  onMore?: (type: ResultType) => void;
+}): ReactElement {
+  const t = useText();
+  const name = t(`search.types.${type}`);
+  return (
+    <Row style={styles.heading}>
+      <SectionLabel style={styles.name}>{name}</SectionLabel>
+      {onMore && (
+        <Chip label={t('search.more')} spokenLabel={`${t('search.more')}: ${name}`} onPress={() => onMore(type)} />
+      )}
+    </Row>
   );
 });
 

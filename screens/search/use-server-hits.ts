@@ -50,7 +50,7 @@ export function useServerHits(text: string | null, type: ResultType | null): Ser
   );
 
   return {
-    hits: isWanted ? data : undefined,
+    hits: isWanted && data?.length ? data : undefined,
     isPending: isWanted && isPending,
     hasFailed: isWanted && isError,
     retry: () => void refetch(),
