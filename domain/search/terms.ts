@@ -11,7 +11,8 @@ export const WORD = /[\p{L}\p{M}\p{N}]+/gu;
  */
 export function termsOf(text: string): string {
   const respelt = UMLAUT.test(text)
-    ? (text.match(WORD) ?? [])
+    ? text
+        .split(' ')
         .filter((word) => UMLAUT.test(word))
         .join(' ')
         .normalize('NFD')

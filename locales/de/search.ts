@@ -1,7 +1,7 @@
 import type { search as english } from '../en/search';
 
 export const search: typeof english = {
-  title: 'Gedächtnissuche',
+  title: 'Suche',
   field: 'Alles durchsuchen',
   offline: 'Es wird nur auf diesem Gerät gesucht.',
   failed: 'Nur dieses Gerät konnte durchsucht werden.',

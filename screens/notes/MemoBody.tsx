@@ -8,6 +8,8 @@ import type { Span } from '@/domain/search/snippet';
 import { useText } from '@/hooks/use-text';
 import type { NoteWriter } from '@/lib/notes/note-writer';
 
+import { FoundPassage } from './FoundPassage';
+
 interface MemoBodyProps {
   body: string;
   writer: NoteWriter;
@@ -18,12 +20,15 @@ interface MemoBodyProps {
 export function MemoBody({ body, writer, found, autoFocus }: MemoBodyProps): ReactElement {
   const t = useText();
   const input = useRef<TextInput>(null);
-  const [selection, setSelection] = useState(found && { start: found.start, end: found.end });
-  // A text field scrolls to its selection when it takes the focus.
+  const [isReading, setIsReading] = useState(found !== null);
+  const [selection, setSelection] = useState(found && { start: found.end, end: found.end });
+  // A text field scrolls to its caret when it takes the focus.
   useEffect(() => {
-    if (found) input.current?.focus();
-  }, [found]);
+    if (found && !isReading) input.current?.focus();
+  }, [found, isReading]);
 
+  if (found && isReading)
+    return <FoundPassage text={body} found={found} onEdit={() => setIsReading(false)} />;
   return (
     <>
       <Input

@@ -18,6 +18,8 @@ import { NoteStatus } from './NoteStatus';
 import { ScribeBody } from './ScribeBody';
 import { useFoundWord } from './use-found-word';
 
+const SHORT_TITLE = 20;
+
 interface NoteEditorProps {
   id: string;
   kind: NoteKind;
@@ -34,6 +36,7 @@ export function NoteEditor({ id, kind, note, find }: NoteEditorProps): ReactElem
   const { isLoaded, overlong } = useStore(writer.store);
   const [isNew] = useState(!note);
   const found = useFoundWord(note, find);
+  const title = note?.title ?? '';
   const body = overlong ?? note?.body ?? '';
 
   return (
@@ -51,9 +54,9 @@ export function NoteEditor({ id, kind, note, find }: NoteEditorProps): ReactElem
           placeholder={t('notes.title')}
           autoFocus={isNew && kind === 'scribe'}
           maxLength={noteLimits.titleCharacters}
-          value={note?.title ?? ''}
-          onChangeText={(title) => writer.setTitle(title)}
-          style={styles.title}
+          value={title}
+          onChangeText={(typed) => writer.setTitle(typed)}
+          style={[styles.title, title.length > SHORT_TITLE && styles.longTitle]}
         />
         <NoteStatus
           note={note}
@@ -78,4 +81,5 @@ export function NoteEditor({ id, kind, note, find }: NoteEditorProps): ReactElem
 const styles = StyleSheet.create({
   page: { paddingHorizontal: space.md, paddingBottom: space.sm },
   title: { fontSize: typeScale.heading.fontSize, fontWeight: weights.bold },
+  longTitle: { fontSize: typeScale.reading.fontSize },
 });

@@ -89,7 +89,11 @@ const GroupHeading = memo(function GroupHeading({
     <Row style={styles.heading}>
       <SectionLabel style={styles.name}>{name}</SectionLabel>
       {onMore && (
-        <Chip label={t('search.more')} spokenLabel={`${t('search.more')}: ${name}`} onPress={() => onMore(type)} />
+        <Chip
+          label={t('search.more')}
+          spokenLabel={`${t('search.more')}: ${name}`}
+          onPress={() => onMore(type)}
+        />
       )}
     </Row>
   );

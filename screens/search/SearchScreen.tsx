@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
@@ -46,8 +46,7 @@ export function SearchScreen(): ReactElement {
   function results(): ReactElement {
     if (!hasWords)
       return (
-        <EmptyState
-          icon="search"
+        <Hint
           title={t('search.start.title')}
           message={t(sought ? 'search.start.noWords' : 'search.start.message')}
         />
@@ -62,9 +61,7 @@ export function SearchScreen(): ReactElement {
         />
       );
     if (isSearching) return <Spinner />;
-    return (
-      <EmptyState icon="search" title={t('search.none.title')} message={t('search.none.message')} />
-    );
+    return <Hint title={t('search.none.title')} message={t('search.none.message')} />;
   }
 
   return (
@@ -96,6 +93,16 @@ export function SearchScreen(): ReactElement {
   );
 }
 
+/** It scrolls, since the keyboard leaves it little room. */
+function Hint({ title, message }: { title: string; message: string }): ReactElement {
+  return (
+    <ScrollView tabIndex={0} contentContainerStyle={styles.hint}>
+      <EmptyState icon="search" title={title} message={message} />
+    </ScrollView>
+  );
+}
+
 const styles = StyleSheet.create({
+  hint: { flexGrow: 1 },
   controls: { paddingHorizontal: space.md, paddingBottom: space.sm },
 });

@@ -15,7 +15,7 @@ test('acceptance 9: a memo is found by a word in it, and opens at that word', as
 }) => {
   await open('/memos');
   await press(page, 'New memo');
-  await textOf(page).fill('Travel\nBook the Lisbon offsite');
+  await textOf(page).fill(`Travel\n${'Pack\n'.repeat(80)}Book the Lisbon offsite`);
   await press(page, 'Close');
   await press(page, 'Search memos');
   await page.getByRole('radio', { name: 'Everything' }).click();
@@ -24,12 +24,12 @@ test('acceptance 9: a memo is found by a word in it, and opens at that word', as
   await expect(page.getByText('Punctuation is not searched.')).toBeVisible();
   await page.getByRole('searchbox').fill('Lisbon');
   await expect(page.getByRole('heading', { name: 'Memos' })).toBeVisible();
-  await press(page, /Travel, Book the Lisbon offsite/);
-  await expect
-    .poll(() =>
-      textOf(page).evaluate((field) => field.value.slice(field.selectionStart, field.selectionEnd)),
-    )
-    .toBe('Lisbon');
+  await press(page, /Travel, .*Book the Lisbon offsite/);
+  const memo = page.getByRole('button', { name: 'Edit', exact: true });
+  await expect(memo.getByText('Lisbon', { exact: true })).toBeInViewport();
+  await memo.getByText('Lisbon', { exact: true }).click();
+  await expect(textOf(page)).toBeFocused();
+  expect(await textOf(page).evaluate(({ scrollTop }) => scrollTop)).toBeGreaterThan(0);
 
   await press(page, 'More actions');
   await press(page, 'Delete');
@@ -137,7 +137,7 @@ test('the server adds what is too old for the device, which alone answers offlin
   await oldBrief.click();
   await expect(page).toHaveURL(/brief-30\?section=2/);
   await expect(page.getByText('Snow in Zürich.').filter({ visible: true })).toHaveCount(1);
-  await page.goBack();
+  await press(page, 'Close');
 
   await context.setOffline(true);
   await page.getByRole('searchbox').fill('mueller');
