@@ -1,5 +1,6 @@
 /** Concierge's help pages, each with the screen that it explains. Their texts are in locales/. */
 export const helpScreens = {
+  overview: '/tour',
   atlas: '/',
   feeds: '/cartographer',
   briefs: '/briefs',
@@ -27,6 +28,14 @@ export const helpScreens = {
   privacy: '/privacy',
   deletion: '/settings',
 } as const;
+
+export const tabScreens: readonly string[] = [
+  helpScreens.atlas,
+  helpScreens.keeper,
+  helpScreens.drafts,
+  helpScreens.arbiter,
+  helpScreens.feeds,
+];
 
 export type HelpPage = keyof typeof helpScreens;
 export const helpPages = Object.keys(helpScreens) as HelpPage[];

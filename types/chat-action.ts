@@ -22,6 +22,8 @@ export const proposalSchema = z.discriminatedUnion('kind', [
     contactId: recordId.nullable(),
     personName: z.string(),
     about: z.string(),
+    /** Chasing what the user owes writes a status update. */
+    isUpdate: z.boolean().optional(),
   }),
   /** Without a `contactId`, the person is added as a contact. */
   z.object({

@@ -55,7 +55,7 @@ export const scenarioSchema = scenarioQuestionSchema.extend({
   suggestedWatches: z.array(watchSchema).default([]),
   /** The early signs that the user watches for in their feeds. */
   watches: z.array(watchSchema).max(30).default([]),
-  /** Items that matched a watched sign, newest first. */
+  /** Items that matched a watched sign. */
   evidence: z.array(evidenceSchema).default([]),
   createdAt: instant,
 });

@@ -5,7 +5,7 @@ import type { ChatMessage } from '@/types/chat-message';
 import { relevantPassages } from '../model/relevance';
 import type { UserScope } from '../records/user-scope';
 import { factsAbout } from './facts';
-import { findAll, isPrivate } from './found';
+import { findAll, withoutPrivate } from './found';
 import type { ShownRecords } from './shown-records';
 import { historyForPrompt, readHistory, type EarlierMessage, type Turn } from './turn';
 
@@ -68,15 +68,11 @@ async function withoutWithdrawn(user: UserScope, history: ChatMessage[]): Promis
       const sources = citations.filter(({ collection }) =>
         ['facts', 'messages'].includes(collection),
       );
-      const found = await findAll(user, sources);
-      return (
-        found.length === sources.length &&
-        !found.some((source) =>
-          source.collection === 'facts'
-            ? source.record.markedWrong || source.record.userCorrected
-            : isPrivate(source, user.profile),
-        )
+      const standing = (await withoutPrivate(user, await findAll(user, sources))).filter(
+        ({ collection, record }) =>
+          collection !== 'facts' || !(record.markedWrong || record.userCorrected),
       );
+      return standing.length === sources.length;
     }),
   );
   return history.filter((_, index) => stands[index]);

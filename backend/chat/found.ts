@@ -29,7 +29,27 @@ export async function findAll(user: UserScope, sources: readonly SourceRef[]): P
 }
 
 /** Mail at a private domain is kept from the model, and so is what quotes or answers it. */
-export function isPrivate({ collection, record }: Found, profile: User): boolean {
+export async function withoutPrivate(user: UserScope, records: Found[]): Promise<Found[]> {
+  const { profile } = user;
+  if (profile.privateDomains.length === 0) return records;
+  const quoted = await user.getMany(
+    'messages',
+    records.flatMap((found) => quotedMailOf(found) ?? []),
+  );
+  const barred = quoted.filter((message) => !mayReachModel(message, profile));
+  return records.filter(
+    (found) => !isPrivate(found, profile) && !barred.some(({ id }) => id === quotedMailOf(found)),
+  );
+}
+
+function quotedMailOf({ collection, record }: Found): string | null {
+  if (collection === 'commitments') return record.sourceType === 'mail' ? record.sourceId : null;
+  return collection === 'facts' && record.source?.collection === 'messages'
+    ? record.source.id
+    : null;
+}
+
+function isPrivate({ collection, record }: Found, profile: User): boolean {
   if (collection === 'messages') return !mayReachModel(record, profile);
   if (collection === 'suggestions') return isPrivateAddress(record.personEmail, profile);
   if (collection === 'drafts')

@@ -83,5 +83,13 @@ function draftFor(
     };
   if (collection !== 'commitments' || !isOpen(record)) return null;
   const personName = shown.nameOf(record.contactId);
-  return personName ? { ...draft, reason: 'chase', contactId: record.contactId, personName } : null;
+  return personName
+    ? {
+        ...draft,
+        reason: 'chase',
+        contactId: record.contactId,
+        personName,
+        isUpdate: record.direction === 'owe',
+      }
+    : null;
 }

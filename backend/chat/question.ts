@@ -16,7 +16,7 @@ import { recordId, sourceRefSchema, type SourceRef } from '@/types/common';
 
 import type { UserScope } from '../records/user-scope';
 import { readAttachment } from './attachment';
-import { isPrivate, type Found } from './found';
+import { foundIn, withoutPrivate } from './found';
 
 export const questionSchema = z.object({
   /** Chosen by the app. Asking under the same id again only retries a reply that failed. */
@@ -98,7 +98,7 @@ async function readQuestion(
 async function cite(user: UserScope, { collection, id }: SourceRef): Promise<Citation | null> {
   const record = await user.get(collection, id);
   if (!record) return null;
-  if (isPrivate({ collection, record } as Found, user.profile))
+  if ((await withoutPrivate(user, foundIn(collection, [record]))).length === 0)
     throw new AppError('chat.privateRecord');
   return { collection, id, label: labelOf(collection, record) };
 }

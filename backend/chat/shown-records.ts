@@ -2,7 +2,7 @@ import { labelOf } from '@/domain/chat/labels';
 import type { Citation } from '@/types/chat-message';
 
 import type { UserScope } from '../records/user-scope';
-import { isPrivate, type Found } from './found';
+import { withoutPrivate, type Found } from './found';
 import { viewOf, type RecordView } from './record-view';
 
 /** These bound a prompt, however large the account. */
@@ -40,13 +40,9 @@ export class ShownRecords {
 
     const { timezone: zone, locale } = user.profile;
     const viewing = { now: user.server.now(), zone, locale, question, textCharacters, nameOf };
-    return records.flatMap((found) => {
+    return (await withoutPrivate(user, records)).flatMap((found) => {
       const key = `${found.collection}/${found.record.id}`;
-      if (
-        !this.shown.has(key) &&
-        this.shown.size < MOST_RECORDS &&
-        !isPrivate(found, user.profile)
-      ) {
+      if (!this.shown.has(key) && this.shown.size < MOST_RECORDS) {
         const view = viewOf(found, viewing);
         if (view) this.shown.set(key, { found, view: { id: `r${this.shown.size + 1}`, ...view } });
       }

@@ -1,9 +1,10 @@
 import type { Evidence, Headline, Scenario } from '@/types/scenario';
 import type { SignalItem } from '@/types/signal';
 
+import { groupBy } from '../lists';
 import { keywordMatcher } from '../signals/keywords';
 
-export const EVIDENCE_PER_SIGN = 10;
+const EVIDENCE_PER_SIGN = 10;
 
 export type NewsItem = Pick<
   SignalItem,
@@ -20,31 +21,31 @@ export function watchedEvidence({ watches, evidence }: Watching): Evidence[] {
   return evidence.filter(({ sign }) => watches.some((watch) => watch.sign === sign));
 }
 
-/** The scenario's evidence with these items added, each story once per sign. Null if none is new. */
-export function withNewEvidence(
+/**
+ * The scenario's evidence in the light of these items: each matching story once per sign, and
+ * none of them that the sign's keywords no longer match. Null if that changes nothing.
+ */
+export function revisedEvidence(
   { watches, evidence }: Watching,
   items: readonly NewsItem[],
   now: number,
 ): Evidence[] | null {
   const newestFirst = [...items].sort((a, b) => b.publishedAt - a.publishedAt);
   const bySign = watches.map(({ sign, keywords }) => {
-    const known = evidence.filter((entry) => entry.sign === sign);
-    const added = matchingStories(newestFirst, keywords)
-      .filter((item) => !known.some(({ storyId }) => storyId === item.storyId))
-      .map((item) => ({ ...headlineOf(item), sign, foundAt: now }));
-    return { added, kept: [...added, ...known].slice(0, EVIDENCE_PER_SIGN) };
+    const matches = keywordMatcher(keywords);
+    const byMatch = groupBy(newestFirst, ({ title, summary }) => matches(`${title}\n${summary}`));
+    const before = evidence.filter((entry) => entry.sign === sign);
+    const standing = before.filter(
+      ({ signalId }) => !byMatch.get(false)?.some(({ id }) => id === signalId),
+    );
+    const added = [...groupBy(byMatch.get(true) ?? [], ({ storyId }) => storyId)]
+      .slice(0, EVIDENCE_PER_SIGN)
+      .filter(([storyId]) => !standing.some((entry) => entry.storyId === storyId))
+      .map(([, [item]]) => ({ ...headlineOf(item), sign, foundAt: now }));
+    return {
+      isChanged: added.length > 0 || standing.length < before.length,
+      kept: [...added, ...standing].slice(0, EVIDENCE_PER_SIGN),
+    };
   });
-  return bySign.some(({ added }) => added.length > 0) ? bySign.flatMap(({ kept }) => kept) : null;
-}
-
-function matchingStories(items: NewsItem[], keywords: string[]): NewsItem[] {
-  if (keywords.length === 0) return [];
-  const matches = keywordMatcher(keywords);
-  const stories = new Map<string, NewsItem>();
-  for (const item of items) {
-    if (stories.size === EVIDENCE_PER_SIGN) break;
-    if (!stories.has(item.storyId) && matches(`${item.title}\n${item.summary}`))
-      stories.set(item.storyId, item);
-  }
-  return [...stories.values()];
+  return bySign.some(({ isChanged }) => isChanged) ? bySign.flatMap(({ kept }) => kept) : null;
 }

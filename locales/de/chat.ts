@@ -89,6 +89,7 @@ export const chat: typeof english = {
       chase: 'Nachfrage entwerfen',
       reply: 'Antwort entwerfen',
       followup: 'Nachricht entwerfen',
+      update: 'Zwischenstand entwerfen',
     },
     logContact: 'Kontakt vermerken',
     addContact: 'Kontakt hinzufügen',

@@ -11,7 +11,7 @@ export const help: typeof english = {
   },
   briefs: {
     title: 'Briefings',
-    text: 'Das Morgenbriefing hat vier Abschnitte: den Tag, die Welt, Ihre Beziehungen und Offenes. Das Abendbriefing hat drei: die Tagesbilanz, Ihre Beziehungen und Offenes. Beide entstehen aus Ihren Daten und werden vorgelesen. Öffnen Sie sie in Atlas, oder tippen Sie auf „$t(brief.briefMeNow)“. Die Liste enthält Ihre letzten 30 Briefings. Ist eines fehlgeschlagen, versuchen Sie es erneut.',
+    text: 'Das Morgenbriefing hat vier Abschnitte: Tag, Welt, Beziehungen und $t(brief.section.holding). Das Abendbriefing hat drei: $t(brief.section.dayDone), Beziehungen und $t(brief.section.holding). Beide entstehen aus Ihren Daten und werden vorgelesen. Öffnen Sie sie in Atlas, oder tippen Sie auf „$t(brief.briefMeNow)“. Die Liste enthält Ihre letzten 30 Briefings. Ist eines fehlgeschlagen, versuchen Sie es erneut.',
   },
   briefTimes: {
     title: 'Uhrzeit der Briefings',
@@ -31,7 +31,7 @@ export const help: typeof english = {
   },
   arbiter: {
     title: 'Arbiter',
-    text: 'Arbiter sortiert Ihre Kontakte nach Drift. Jeder hat einen Rhythmus, zunächst 30 Tage. Der Wert bleibt 0, bis diese Frist verstrichen ist, und erreicht 1 nach der doppelten Zeit: Bei 30 Tagen ergeben 48 stille Tage 0,60. E-Mails und vergangene Termine zählen von selbst, und ein Gespräch vermerken Sie mit einem Tipp. „Nachfassen vorbereiten“ schreibt einen Entwurf. Sie können Personen auch hinzufügen, stummschalten und zusammenführen.',
+    text: 'Arbiter sortiert Ihre Kontakte nach $t(arbiter.drift). Jeder hat einen Rhythmus, zunächst 30 Tage. Der Wert bleibt 0, bis diese Frist verstrichen ist, und erreicht 1 nach der doppelten Zeit: Bei 30 Tagen ergeben 48 stille Tage 0,60. E-Mails und vergangene Termine zählen von selbst, und ein Gespräch vermerken Sie mit „$t(arbiter.weSpoke)“. „$t(arbiter.followUp)“ schreibt einen Entwurf. Sie können Personen auch hinzufügen, stummschalten und zusammenführen.',
   },
   contactImport: {
     title: 'Kontakte importieren',
@@ -79,7 +79,7 @@ export const help: typeof english = {
   },
   alerts: {
     title: 'Hinweise',
-    text: 'In den $t(settings.title) schalten Sie drei Arten von Benachrichtigungen oder Mitteilungen ein und aus: für eine überfällige Zusage von Ihnen, für einen Kontakt, dessen Wert 0,5 übersteigt, und für eine Schlagzeile mit einem Ihrer Stichwörter, höchstens fünf am Tag. Die Glocke in Atlas listet alle Hinweise. Sind die Schalter vom System blockiert, erlauben Sie Mitteilungen in den Einstellungen des Telefons.',
+    text: 'In den $t(settings.title) schalten Sie drei Arten von Benachrichtigungen oder Mitteilungen ein und aus: für eine überfällige Zusage von Ihnen, für einen Kontakt, dessen $t(arbiter.drift) 0,5 übersteigt, und für eine Schlagzeile mit einem Ihrer Stichwörter, höchstens fünf am Tag. Die Glocke in Atlas listet alle Hinweise. Sind die Schalter vom System blockiert, erlauben Sie Mitteilungen in den Einstellungen des Telefons.',
   },
   widgets: {
     title: 'Widgets',
@@ -104,5 +104,9 @@ export const help: typeof english = {
   deletion: {
     title: 'Daten löschen',
     text: 'Um Ihr Konto zu löschen, öffnen Sie die $t(settings.title), tippen auf „$t(privacy.delete.title)“ und geben zur Bestätigung DELETE ein. Damit werden alle Ihre Daten vom Server und von Ihren Geräten entfernt, und Sie werden abgemeldet. Das lässt sich nicht rückgängig machen. Ihre E-Mails und Ihr Kalender beim Anbieter bleiben unberührt.',
+  },
+  overview: {
+    title: 'Rundgang',
+    text: 'Dayward ist Ihr Stabschef. Es liest Ihnen morgens und abends ein Briefing vor. Atlas zeigt Ihre Meldungen, Keeper verfolgt Zusagen, Arbiter achtet auf Beziehungen, und Cartographer verwaltet Feeds und Szenarien. Für den Anfang genügen ein Feed und Ihr E-Mail-Konto; der Rest ergibt sich daraus.',
   },
 };

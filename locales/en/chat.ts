@@ -84,6 +84,7 @@ export const chat = {
       chase: 'Draft a chase',
       reply: 'Draft a reply',
       followup: 'Draft a follow-up',
+      update: 'Draft a status update',
     },
     logContact: 'Log a contact',
     addContact: 'Add a contact',

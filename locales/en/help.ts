@@ -29,7 +29,7 @@ export const help = {
   },
   arbiter: {
     title: 'Arbiter',
-    text: 'Arbiter sorts your contacts by drift score. Each has a cadence, 30 days unless you edit it. Drift is 0 until the cadence has passed, and reaches 1 at twice that time: with a cadence of 30 days, 48 quiet days give 0.60. Mail and past meetings count as contact by themselves, and you can note with one tap that you spoke. “Prepare follow-up” writes a draft. You can also add, mute and merge people.',
+    text: 'Arbiter sorts your contacts by drift score. Each has a cadence, 30 days unless you edit it. Drift is 0 until the cadence has passed, and reaches 1 at twice that time: with a cadence of 30 days, 48 quiet days give 0.60. Mail and past meetings count as contact by themselves, and “$t(arbiter.weSpoke)” notes any other. “$t(arbiter.followUp)” writes a draft. You can also add, mute and merge people.',
   },
   contactImport: {
     title: 'Importing contacts',
@@ -102,5 +102,9 @@ export const help = {
   deletion: {
     title: 'Deleting your data',
     text: 'To delete your account, open $t(settings.title), tap “$t(privacy.delete.title)” and type DELETE to confirm. This will erase all your data from the server and your devices, and sign you out. It cannot be undone. Your mailbox and calendar themselves are not touched.',
+  },
+  overview: {
+    title: 'Tour',
+    text: 'Dayward is your chief of staff. It reads you a brief each morning and evening. Atlas maps your news, Keeper tracks promises, Arbiter watches relationships, and Cartographer manages feeds and scenarios. To get started, add a feed and your email account; the rest fills in from there.',
   },
 };

@@ -88,6 +88,7 @@ export const chat: typeof english = {
       chase: 'Rédiger une relance',
       reply: 'Rédiger une réponse',
       followup: 'Rédiger un message de suivi',
+      update: 'Rédiger un point d’étape',
     },
     logContact: 'Noter un échange',
     addContact: 'Ajouter un contact',

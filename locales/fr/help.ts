@@ -11,7 +11,7 @@ export const help: typeof english = {
   },
   briefs: {
     title: 'Briefs',
-    text: 'Le Brief du matin compte quatre sections : la journée, le monde, les relations et ce qui est en attente. Le Brief du soir en compte trois : le bilan, les relations et ce qui est en attente. Tous deux sont tirés de vos données et lus à voix haute. Ouvrez-les depuis Atlas, ou touchez « $t(brief.briefMeNow) ». La liste garde vos 30 derniers briefs. En cas d’échec, réessayez.',
+    text: 'Le Brief du matin compte quatre sections : Journée, Monde, Relations et En suspens. Le Brief du soir en compte trois : Bilan du jour, Relations et En suspens. Tous deux sont tirés de vos données et lus à voix haute. Ouvrez-les depuis Atlas, ou touchez « $t(brief.briefMeNow) ». La liste garde vos 30 derniers briefs. En cas d’échec, réessayez.',
   },
   briefTimes: {
     title: 'Heures des briefs',
@@ -31,7 +31,7 @@ export const help: typeof english = {
   },
   arbiter: {
     title: 'Arbiter',
-    text: 'Arbiter classe vos contacts selon leur éloignement. Chacun a un rythme, de 30 jours sauf si vous le modifiez. Le score reste à 0 jusqu’à cette échéance et atteint 1 au double : pour 30 jours, 48 jours de silence donnent 0,60. Les e-mails et les réunions passées comptent d’eux-mêmes, et un geste suffit pour noter un échange. « Préparer un suivi » rédige un brouillon. Vous pouvez aussi ajouter, mettre en sourdine et fusionner des personnes.',
+    text: 'Arbiter classe vos contacts selon leur éloignement. Chacun a un rythme, de 30 jours sauf si vous le modifiez. Le score reste à 0 jusqu’à cette échéance et atteint 1 au double : pour 30 jours, 48 jours de silence donnent 0,60. Les e-mails et les réunions passées comptent d’eux-mêmes, et « $t(arbiter.weSpoke) » note tout autre échange. « $t(arbiter.followUp) » rédige un brouillon. Vous pouvez aussi ajouter, mettre en sourdine et fusionner des personnes.',
   },
   contactImport: {
     title: 'Importer des contacts',
@@ -104,5 +104,9 @@ export const help: typeof english = {
   deletion: {
     title: 'Supprimer vos données',
     text: 'Pour supprimer votre compte, ouvrez les $t(settings.title), touchez « $t(privacy.delete.title) » et saisissez DELETE pour confirmer. Cela va effacer toutes vos données du serveur et de vos appareils, puis fermer votre session. C’est irréversible. Votre messagerie et votre agenda eux-mêmes ne sont pas touchés.',
+  },
+  overview: {
+    title: 'Visite guidée',
+    text: 'Dayward est votre chef de cabinet. Il vous lit un brief matin et soir. Atlas cartographie votre actualité, Keeper suit les promesses, Arbiter veille sur vos relations, et Cartographer gère les flux et les scénarios. Pour commencer, ajoutez un flux et votre messagerie ; le reste en découle.',
   },
 };

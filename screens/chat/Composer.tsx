@@ -24,14 +24,10 @@ interface ComposerProps {
   onStop: () => void;
 }
 
-function joined(...texts: string[]): string {
-  return texts.filter(Boolean).join(' ');
-}
-
 export function Composer({ pillar, isWriting, onSend, onStop }: ComposerProps): ReactElement {
   const t = useText();
   const online = useOnline();
-  const [text, setText] = useUnsentText(pillar);
+  const { text, setText, append, handOver } = useUnsentText(pillar);
   const [attachment, setAttachment] = useState<Attachment | null>(null);
   const [isChoosing, setChoosing] = useState(false);
   const [error, setError] = useState<unknown>(null);
@@ -41,11 +37,9 @@ export function Composer({ pillar, isWriting, onSend, onStop }: ComposerProps): 
 
   function send(): void {
     confirmByTouch();
-    setText('');
     setAttachment(null);
     setError(null);
-    onSend(question, attachment).catch((failure: unknown) => {
-      setText((typedSince) => joined(question, typedSince));
+    handOver(onSend(question, attachment)).catch((failure: unknown) => {
       setAttachment((pickedSince) => pickedSince ?? attachment);
       setError(failure);
     });
@@ -107,7 +101,7 @@ export function Composer({ pillar, isWriting, onSend, onStop }: ComposerProps): 
           value={text}
           onChangeText={setText}
         />
-        <DictationButton onText={(phrase) => setText((typed) => joined(typed.trimEnd(), phrase))} />
+        <DictationButton onText={append} />
         {isWriting ? (
           <IconButton kind="primary" icon="square" label={t('chat.stop')} onPress={onStop} />
         ) : (

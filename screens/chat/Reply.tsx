@@ -7,7 +7,7 @@ import { ChipRow, Column, Row } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
 import { SourceChip } from '@/components/SourceChip';
 import { Text } from '@/components/Text';
-import { helpScreens, type HelpPage } from '@/constants/help-pages';
+import { helpScreens, tabScreens, type HelpPage } from '@/constants/help-pages';
 import { colors } from '@/constants/theme';
 import { replyStatus } from '@/domain/chat/replies';
 import { useNow } from '@/hooks/use-now';
@@ -98,7 +98,7 @@ function HelpChip({ page }: { page: HelpPage }): ReactElement | null {
       emphasis
       icon="arrow-up-right"
       label={t(`help.${page}.title`)}
-      onPress={() => router.push(screen)}
+      onPress={() => (tabScreens.includes(screen) ? router.dismissTo(screen) : router.push(screen))}
     />
   );
 }

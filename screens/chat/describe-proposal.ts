@@ -29,7 +29,7 @@ export function describeProposal(proposal: Proposal, t: Translate, format: Forma
     case 'draftMail':
       return {
         icon: 'send',
-        title: t(`chat.action.draft.${proposal.reason}`),
+        title: t(`chat.action.draft.${proposal.isUpdate ? 'update' : proposal.reason}`),
         lines: [t('chat.action.to', { name: proposal.personName }), proposal.about],
       };
     case 'logContact':

@@ -36,10 +36,11 @@ export function withExchange(saved: ChatMessage[], exchange: Exchange | null): C
           role: 'assistant',
           text: '',
           status: 'writing',
-          expectedBy: Date.now() + 5 * MINUTE,
           createdAt: question.createdAt + 1,
         });
   const status = reply.status === 'writing' && isStopped ? 'stopped' : reply.status;
-  if (!reply.text) messages.set(replyId, { ...reply, text, status });
+  // By this device's clock, which may be ahead of the server's.
+  const expectedBy = Date.now() + 5 * MINUTE;
+  if (!reply.text) messages.set(replyId, { ...reply, text, status, expectedBy });
   return [...messages.values()];
 }

@@ -144,10 +144,15 @@ test('a feed address that the user did not type makes no card', async () => {
 });
 
 test('mail at a private domain never reaches the model', async () => {
-  const { ask, putMail, prompts } = await createChat({
+  const { ask, user, putMail, prompts } = await createChat({
     profile: { privateDomains: ['clinic.example'] },
   });
   await putMail('private', { cc: ['doctor@clinic.example'], subject: 'Biopsy results' });
+  await user.update('commitments', 'budget', {
+    text: 'Biopsy report',
+    sourceType: 'mail',
+    sourceId: 'private',
+  });
   await putMail('ordinary', { subject: 'Quarterly results' });
   await ask('keeper', 'Which mail from Amira has results?');
   const told = prompts();

@@ -83,4 +83,8 @@ test('a watched sign gathers each matching story once, from before and after the
 
   await attachEvidence(user, arrived);
   expect((await user.get('scenarios', 'gas')).changedAt).toBe(scenario.changedAt);
+
+  await user.update('scenarios', 'gas', { watches: [{ sign: 'Stocks fall', keywords: ['38'] }] });
+  await api.scenarios.lookBack({ id: 'gas' });
+  expect((await user.get('scenarios', 'gas')).evidence).toMatchObject([{ signalId: 'new' }]);
 });

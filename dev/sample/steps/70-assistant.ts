@@ -8,7 +8,7 @@ import { headlineOf } from '@/domain/scenarios/evidence';
 
 import { people } from '../people';
 
-const supply = { sign: 'Suppliers revise their forecasts', keywords: ['gas', 'storage'] };
+const supply = { sign: 'Suppliers revise their forecasts', keywords: ['gas', 'pipeline'] };
 const orders = { sign: 'Plants cut their shifts', keywords: ['shifts', 'factory orders'] };
 const subsidy = { sign: 'A price cap reaches parliament', keywords: ['price cap', 'subsidy'] };
 const bonds = { sign: 'Governments borrow more', keywords: ['bond sale'] };

@@ -36,7 +36,10 @@ function detailsOf(record: ShownRecord, locale: Locale, day: (date: string) => s
     case 'draft':
       return [who && say(locale, 'to', who)];
     case 'mail':
-      return [who && say(locale, 'from', who), date && day(date)];
+      return [
+        status === 'sent by user' ? say(locale, 'sent') : who && say(locale, 'from', who),
+        date && day(date),
+      ];
     case 'meeting':
       return [date && day(date), record.time, who && say(locale, 'with', who)];
     case 'news':

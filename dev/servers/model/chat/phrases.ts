@@ -1,6 +1,5 @@
-import { localeCodes, type Locale } from '@/constants/locales';
+import { speakerOf, type Phrases } from './speaker';
 
-/** In English, French and German. Each `%` takes the next value. */
 const phrases = {
   list_commitments: ['Here is what is open:', 'Voici ce qui est en cours :', 'Das ist noch offen:'],
   list_overdue: ['Here is what is overdue:', 'Voici ce qui est en retard :', 'Das ist überfällig:'],
@@ -75,6 +74,7 @@ const phrases = {
   overdue: ['overdue since %', 'en retard depuis le %', 'überfällig seit dem %'],
   to: ['draft to %', 'brouillon pour %', 'Entwurf an %'],
   from: ['mail from %', 'e-mail de %', 'E-Mail von %'],
+  sent: ['your mail', 'votre e-mail', 'Ihre E-Mail'],
   with: ['with %', 'avec %', 'mit %'],
   lastContact: [
     'last contact % days ago',
@@ -117,72 +117,33 @@ const phrases = {
     'Unten steht ein möglicher nächster Schritt.',
   ],
   welcome: ['You are welcome.', 'Je vous en prie.', 'Gern geschehen.'],
-  noted: [
-    'Noted. You can check what I believe in Identity Review.',
-    "C'est noté. Vous pouvez vérifier ce que je retiens dans les outils.",
-    'Notiert. Was ich mir merke, können Sie unter Werkzeuge prüfen.',
-  ],
+  noted: ['I will keep that in mind.', 'Je le retiens.', 'Das merke ich mir.'],
   whatIf: [
     'What if this goes further: %?',
     'Et si cela allait plus loin : % ?',
     'Was, wenn das weitergeht: %?',
   ],
-  timing: ['Timing', 'Calendrier', 'Zeitpunkt'],
+  costs: ['Costs', 'Coûts', 'Kosten'],
+  policy: ['Policy', 'Politique', 'Politik'],
 
-  'gradual.title': [
-    'A gradual shift, led by “%”',
-    'Une évolution progressive, portée par « % »',
-    'Ein allmählicher Wandel, getrieben von „%“',
+  pillars: [
+    'Keeper knows your promises, drafts and mail, Arbiter your contacts, and Cartographer your news.',
+    'Keeper connaît vos engagements, vos brouillons et vos e-mails, Arbiter vos contacts, et Cartographer votre actualité.',
+    'Keeper kennt Ihre Zusagen, Entwürfe und E-Mails, Arbiter Ihre Kontakte und Cartographer Ihre Meldungen.',
   ],
-  'gradual.sign': [
-    '“%” keeps returning to the news',
-    "« % » revient souvent dans l'actualité",
-    '„%“ taucht immer wieder in Meldungen auf',
+  try: ['Here you can also say:', 'Ici, vous pouvez aussi dire :', 'Hier können Sie auch sagen:'],
+  'try.createCommitment': [
+    'I will send the offer on Friday',
+    'Je vais envoyer l’offre vendredi',
+    'Ich werde das Angebot am Freitag schicken',
   ],
-  'gradual.risk': [
-    'Plans made today go stale before anyone notices.',
-    "Les plans d'aujourd'hui vieillissent sans que personne ne le remarque.",
-    'Heutige Pläne veralten, bevor es jemand merkt.',
-  ],
-  'calm.title': [
-    'It blows over, as “%” holds steady',
-    'Tout se calme, « % » restant stable',
-    'Es legt sich, weil „%“ stabil bleibt',
-  ],
-  'calm.sign': [
-    'Forecasts for “%” stay unchanged',
-    'Les prévisions sur « % » ne bougent pas',
-    'Die Prognosen zu „%“ bleiben unverändert',
-  ],
-  'calm.risk': [
-    'You spend time and money on precautions you did not need.',
-    'Vous consacrez temps et argent à des précautions inutiles.',
-    'Sie stecken Zeit und Geld in unnötige Vorsorge.',
-  ],
-  'sharp.title': [
-    'A sharp turn, set off by “%”',
-    'Un tournant brutal, déclenché par « % »',
-    'Eine jähe Wende, ausgelöst durch „%“',
-  ],
-  'sharp.sign': [
-    'Urgent measures on “%” are announced',
-    "Des mesures d'urgence sur « % » sont annoncées",
-    'Eilmaßnahmen zu „%“ werden angekündigt',
-  ],
-  'sharp.risk': [
-    'Clients and partners freeze decisions at short notice.',
-    'Clients et partenaires gèlent leurs décisions sans préavis.',
-    'Kunden und Partner legen Entscheidungen kurzfristig auf Eis.',
-  ],
-} satisfies Record<string, [string, string, string]>;
+  'try.completeCommitment': ['Mark … as done', 'Marquez … comme fait', '… ist erledigt'],
+  'try.draftMail': ['Write to …', 'Écrivez à …', 'Schreiben Sie an …'],
+  'try.logContact': ['I spoke to …', 'J’ai parlé à …', 'Ich habe mit … gesprochen'],
+  'try.addFeed': ['Follow energy', 'Suivez l’énergie', 'Beobachten Sie Energie'],
+  'try.runScenario': ['What if …?', 'Et si … ?', 'Was, wenn …?'],
+  'try.saveMemo': ['Note: …', 'Note : …', 'Notiz: …'],
+} satisfies Phrases;
 
 export type Phrase = keyof typeof phrases;
-
-export function say(locale: Locale, phrase: Phrase, ...values: (string | number)[]): string {
-  const text = phrases[phrase][localeCodes.indexOf(locale)] ?? '';
-  return text.replace(/%/g, () => String(values.shift()));
-}
-
-export function capitalise(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
+export const say = speakerOf(phrases);

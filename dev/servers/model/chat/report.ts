@@ -41,7 +41,7 @@ export function openingOf(text: string): string {
 }
 
 /** Words what the tools found: about a person, the record that the chat was opened on, or as lists. */
-export function reportOn(data: ChatData, asked: Understanding): Report {
+export function reportOn(data: ChatData, asked: Understanding): Report | null {
   const opened = data.records.find(({ id }) => id === data.about);
   const people = opened?.type === 'contact' ? [opened] : peopleNamed(data, asked);
   if (people.length > 0) return joined(people.map((person) => aboutPerson(person, data, asked)));
@@ -61,7 +61,7 @@ export function reportOn(data: ChatData, asked: Understanding): Report {
   // What was found for the question's own words outranks a general list.
   const pointed = fruitful.filter(({ input }) => input.query || input.topic);
   const chosen = [pointed, fruitful, lists].find((lookups) => lookups.length > 0);
-  if (!chosen) return { text: say(asked.locale, 'no_search_memory'), records: [] };
+  if (!chosen) return asked.has('self') ? aboutUser(data, asked.locale) : null;
   return joined(chosen.map((lookup) => aboutLookup(lookup, data, asked.locale)));
 }
 
@@ -103,6 +103,11 @@ function aboutLookup(
     locale,
     data.today,
   );
+}
+
+function aboutUser(data: ChatData, locale: Locale): Report {
+  const found = data.records.filter(({ type, who }) => type === 'fact' && !who).map(({ id }) => id);
+  return aboutLookup({ tool: 'search_memory', input: {}, found }, data, locale);
 }
 
 function aboutPerson(person: ShownRecord, data: ChatData, { has, locale }: Understanding): Report {

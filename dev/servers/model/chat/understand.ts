@@ -8,6 +8,11 @@ function anyOf(patterns: string): RegExp {
 }
 
 const cues = {
+  day: anyOf(
+    'my (?:day|plate)|focus|to ?dos?|ma journee|a faire|mein tag|steht(?: heute)? an|zu tun',
+  ),
+  self: anyOf('about me|(?:de|sur) moi|uber mich'),
+  pronoun: anyOf('him|her|he|she|lui|elle|ihm|ihn|ihr|er'),
   overdue: anyOf('overdue|late|slipped|retard|echu\\w*|uberfallig\\w*|verspatet'),
   owedToUser: anyOf('owes? me|owed|am i waiting|me doi\\w+|schulde[nt] mir|mir\\b.*schuldet'),
   userOwes: anyOf(
@@ -62,7 +67,7 @@ const cues = {
 export type Cue = keyof typeof cues;
 
 const FILLER = anyOf(
-  'please|tell|show|list|give|find|search|know|need|think|say|says|something|anything|everything|whose|whom|gone|wait\\w*|week|last|stand|following|contacts?|people|she|hi|hello|hey|ve|m|t|just|' +
+  'please|help|aide|hilfe|pouvez|works?|travaille|arbeitet|tell|show|list|give|find|search|know|need|think|say|says|something|anything|everything|whose|whom|gone|wait\\w*|week|last|stand|following|contacts?|people|she|hi|hello|hey|ve|m|t|just|' +
     'plait|dites|montre\\w*|cherche\\w*|savez|quoi|quand|quelque|chose|attend\\w*|reponse|dois|donne|plus|semaine|sujet|bonjour|' +
     'bitte|zeig\\w*|such\\w*|wissen|weiss\\w*|warte\\w*|woche|stehen|steht|kontakte?|hallo',
 );
@@ -103,4 +108,8 @@ export function understand({
 export function asTyped(text: string, subjects: string[]): string[] {
   const words = text.match(/[\p{L}\p{N}]+/gu) ?? [];
   return [...new Set(words.filter((word) => subjects.includes(wordsOf(word).join())))];
+}
+
+export function namesIn(text: string, subjects: string[]): string[] {
+  return asTyped(text, subjects).filter((word) => /^\p{Lu}/u.test(word));
 }

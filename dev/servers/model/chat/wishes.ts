@@ -1,91 +1,44 @@
 import type { Wish } from '@/backend/chat/answer-schema';
 import type { ChatData } from '@/backend/chat/pillar-answer';
 import type { ShownRecord } from '@/backend/chat/shown-records';
-import { keyWordsOf, mostRelevant } from '@/backend/model/relevance';
+import { mostRelevant } from '@/backend/model/relevance';
 import type { Locale } from '@/constants/locales';
-import { findDuePhrase } from '@/domain/due-dates/resolve';
-import { plainWording, spotPromises } from '@/domain/promises/spot';
+import { spotPromises } from '@/domain/promises/spot';
 import { shorten } from '@/domain/shorten';
 import { wordsOf } from '@/domain/signals/keywords';
 
-import { capitalise, say } from './phrases';
-import { asTyped, type Understanding } from './understand';
+import { commitmentIn, draftTo, feedIn, memoIn, scenarioOn } from './fill-in';
+import { say } from './phrases';
+import { namesIn, type Understanding } from './understand';
 
-const ADDRESS =
-  /https?:\/\/\S+[^\s.,;:!?)]|\b[\w-]+(?:\.[\w-]+)*\.[a-z]{2,}\b(?:\/\S*[^\s.,;:!?)])?/i;
-const LEAD_IN =
-  /^.*?(?:remind me to|(?:commitment|promise)(?: to|:)|I (?:need to|have to|must)|promised(?: \p{L}+)? to|owes me|(?<!^I) will|rappell?ez?-moi d(?:e |['’])|je dois|me doit|erinnern? ?(?:e|Sie) mich(?: daran)?,?|schuldet mir)\s*/iu;
-const WEEK = /week|semaine|woche/i;
-const YEAR = /year|année|jahr/i;
+const REPLY = /repl|r[ée]pond|antwort/i;
+const CHASE = /chase|nudge|remind|relanc|nach|erinner/i;
 
-/** The contacts whose names the question holds most of. */
-export function peopleNamed({ records }: ChatData, { subjects }: Understanding): ShownRecord[] {
+/** The contacts whose names the question holds most of or, for "him" or "her", the one discussed. */
+export function peopleNamed(
+  { records, about, discussed }: ChatData,
+  { has, subjects }: Understanding,
+): ShownRecord[] {
   const share = ({ title }: ShownRecord): number =>
     wordsOf(title).filter((word) => subjects.includes(word)).length;
   const contacts = records.filter(({ type }) => type === 'contact');
   const best = Math.max(1, ...contacts.map(share));
-  return contacts.filter((contact) => share(contact) === best);
-}
-
-/** What the user may be asking to have done, the likeliest first. */
-export function wishesIn(data: ChatData, asked: Understanding): Wish[] {
-  const { question } = data;
-  const { has, isQuestion, subjects, locale } = asked;
-  const [person] = peopleNamed(data, asked);
-  const meant = recordsMeant(data, asked);
-  const first = (type: ShownRecord['type']): ShownRecord | undefined =>
-    meant.find((record) => record.type === type);
-
-  const commitment = first('commitment');
-  const contact = person ?? (subjects.length === 0 ? first('contact') : undefined);
-  const name =
-    contact?.title ??
-    asTyped(question, subjects)
-      .filter((word) => /^\p{Lu}/u.test(word))
-      .join(' ');
-  const addressee =
-    (/repl|r[ée]pond|antwort/i.test(question) && first('mail')) ||
-    (/chase|nudge|remind|relanc|nach|erinner/i.test(question) && commitment) ||
-    (contact ?? commitment ?? first('mail'));
-  const url = ADDRESS.exec(question)?.[0] ?? null;
-  const topics = asTyped(question.replace(ADDRESS, ''), subjects).slice(0, 5);
-  const isPromise =
-    has('createCommitment', 'userOwes', 'owedToUser') || spotPromises(question).length > 0;
-
-  const wishes: (Wish | false | undefined)[] = [
-    has('saveMemo') && memoIn(data),
-    has('runScenario') && scenarioOn(question, locale),
-    (url !== null || (has('addFeed') && topics.length > 0)) && {
-      kind: 'addFeed',
-      url,
-      keywords: topics,
-    },
-    has('draftMail') &&
-      addressee && {
-        kind: 'draftMail',
-        recordId: addressee.id,
-        about: draftTopic(addressee, question),
-      },
-    !isQuestion &&
-      has('completeCommitment') &&
-      commitment && { kind: 'completeCommitment', commitmentId: commitment.id },
-    !isQuestion &&
-      has('logContact') &&
-      name !== '' && {
-        kind: 'logContact',
-        contactId: contact?.id ?? null,
-        name: shorten(name, 200),
-      },
-    !isQuestion && isPromise && commitmentIn(question, person, has('owedToUser')),
-  ];
-  return wishes.filter((wish) => typeof wish === 'object');
+  const named = contacts.filter((contact) => share(contact) === best);
+  if (named.length > 0 || !has('pronoun')) return named;
+  return contacts.filter(({ id }) => id === about || discussed.includes(id)).slice(0, 1);
 }
 
 /** The records that the question names or, if it names none, those under discussion. */
 function recordsMeant(
-  { records, about, discussed, lookups }: ChatData,
+  data: ChatData,
   { subjects, locale }: Understanding,
+  person?: ShownRecord,
 ): ShownRecord[] {
+  const { about, discussed, lookups } = data;
+  const records = data.records.filter(
+    ({ status, who }) =>
+      status !== 'sent by user' && status !== 'done' && (!person || who === person.title),
+  );
   const named = mostRelevant(
     records,
     ({ title, who = '' }) => `${title} ${who}`,
@@ -94,55 +47,47 @@ function recordsMeant(
   );
   const implied =
     subjects.length > 0 ? [about] : [about, ...discussed, ...lookups.flatMap(({ found }) => found)];
-  return [
-    ...named,
-    ...implied.flatMap((id) => records.filter((record) => record.id === id)),
-  ].filter(({ status }) => status !== 'sent by user' && status !== 'done');
+  return [...named, ...implied.flatMap((id) => records.filter((record) => record.id === id))];
 }
 
-function draftTopic({ type, title }: ShownRecord, question = ''): string {
-  const topic = /\b(?:about|saying|au sujet de|à propos de|wegen)\s+(.+)/i.exec(question)?.[1];
-  return shorten(type === 'commitment' ? title : (topic ?? ''), 500);
+/** What the user may be asking to have done, the likeliest first. */
+export function wishesIn(data: ChatData, asked: Understanding): Wish[] {
+  const { question } = data;
+  const { has, isQuestion, subjects, locale } = asked;
+  const [person] = peopleNamed(data, asked);
+  const meant = recordsMeant(data, asked, person);
+  const [commitment, mail, implied] = ['commitment', 'mail', 'contact'].map((wanted) =>
+    meant.find(({ type }) => type === wanted),
+  );
+
+  const contact = person ?? (subjects.length === 0 ? implied : undefined);
+  const name = shorten(contact?.title ?? namesIn(question, subjects).join(' '), 200);
+  const addressee =
+    (REPLY.test(question) && mail) ||
+    (CHASE.test(question) && commitment) ||
+    (contact ?? commitment ?? mail);
+  const isPromise =
+    has('createCommitment', 'userOwes', 'owedToUser') || spotPromises(question).length > 0;
+
+  const requests: (Wish | false | undefined)[] = [
+    has('saveMemo') && memoIn(data),
+    has('runScenario') && scenarioOn(question, locale),
+    feedIn(question, asked),
+    has('draftMail') && addressee && draftTo(addressee, question),
+  ];
+  const statements: typeof requests = [
+    has('completeCommitment') &&
+      commitment && { kind: 'completeCommitment', commitmentId: commitment.id },
+    has('logContact') &&
+      name !== '' && { kind: 'logContact', contactId: contact?.id ?? null, name },
+    isPromise && commitmentIn(question, person, has('owedToUser')),
+  ];
+  return [...requests, ...(isQuestion ? [] : statements)].filter(
+    (wish) => typeof wish === 'object',
+  );
 }
 
-function memoIn({ question, conversation }: ChatData): Wish {
-  const body =
-    /(?::|\bthat|\bque|\bdass)\s+(?!as\b)([^]+)/i.exec(question)?.[1] ??
-    conversation.at(-1)?.text ??
-    question;
-  const text = capitalise(body.trim());
-  return {
-    kind: 'saveMemo',
-    title: shorten(text.split(/\s/).slice(0, 6).join(' '), 200),
-    body: text,
-  };
-}
-
-export function commitmentIn(sentence: string, person?: ShownRecord, isOwed = false): Wish {
-  const opensWithPerson = person !== undefined && wordsOf(sentence)[0] === wordsOf(person.title)[0];
-  return {
-    kind: 'createCommitment',
-    direction: isOwed || opensWithPerson ? 'owed_to_user' : 'user_owes',
-    text: shorten(plainWording(sentence.replace(LEAD_IN, '')) || sentence, 1_000),
-    contactId: person?.id ?? null,
-    duePhrase: findDuePhrase(sentence),
-  };
-}
-
-function scenarioOn(premise: string, locale: Locale, topic = premise): Wish {
-  const factors = asTyped(topic, keyWordsOf(topic, locale))
-    .filter((word) => word.length > 2 && !WEEK.test(word) && !YEAR.test(word))
-    .slice(0, 3)
-    .map((word) => shorten(capitalise(word), 100));
-  return {
-    kind: 'runScenario',
-    premise: shorten(premise, 1_000),
-    horizon: WEEK.test(topic) ? 'week' : YEAR.test(topic) ? 'year' : 'month',
-    factors: factors.length > 0 ? factors : [say(locale, 'timing')],
-  };
-}
-
-/** What a chief of staff would offer unasked, on seeing a record. */
+/** What a chief of staff would offer on seeing a record: unasked, only what is pressing. */
 export function nextStepFor(record: ShownRecord, locale: Locale, isAsked: boolean): Wish | null {
   const { type, status = '', id, title } = record;
   if (type === 'news')
@@ -151,7 +96,5 @@ export function nextStepFor(record: ShownRecord, locale: Locale, isAsked: boolea
     return isAsked ? { kind: 'completeCommitment', commitmentId: id } : null;
   const isPressing = ['overdue', 'quiet', 'waiting'].includes(status);
   const canWrite = ['commitment', 'contact', 'mail'].includes(type) && status !== 'sent by user';
-  return canWrite && (isPressing || isAsked)
-    ? { kind: 'draftMail', recordId: id, about: draftTopic(record) }
-    : null;
+  return canWrite && (isPressing || isAsked) ? draftTo(record) : null;
 }

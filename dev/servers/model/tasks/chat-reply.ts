@@ -1,73 +1,54 @@
 import type { Answer, Wish } from '@/backend/chat/answer-schema';
 import type { ChatData } from '@/backend/chat/pillar-answer';
-import type { InferredFact } from '@/backend/facts/learn';
+import type { Locale } from '@/constants/locales';
 import { spotPromises } from '@/domain/promises/spot';
 
-import { capitalise, say } from '../chat/phrases';
+import { commitmentIn } from '../chat/fill-in';
+import { say, type Phrase } from '../chat/phrases';
 import { openingOf, reportOn, sentencesOn } from '../chat/report';
+import { capitalise } from '../chat/speaker';
 import { understand, type Understanding } from '../chat/understand';
-import { commitmentIn, nextStepFor, peopleNamed, wishesIn } from '../chat/wishes';
+import { nextStepFor, peopleNamed, wishesIn } from '../chat/wishes';
 import type { CompletionRequest } from '../protocol';
+import { spotFacts } from '../spot-facts';
 
-const LASTING =
-  /\b(?:prefers?|likes?|lives?|works?|speaks?|is based|préfère|aime|habite|travaille|parle|bevorzug[et]|mag|wohn[et]|arbeitet?|spreche|spricht)\s/i;
+type Kind = Wish['kind'];
+type Reply = Partial<Answer> & Pick<Answer, 'text'>;
+
+const offers: Record<Kind, Phrase> = {
+  createCommitment: 'offer',
+  completeCommitment: 'offer',
+  draftMail: 'offerDraft',
+  logContact: 'offer',
+  addFeed: 'offer',
+  runScenario: 'offerScenario',
+  saveMemo: 'offer',
+};
 
 export function answer(data: ChatData, request: CompletionRequest): Answer {
   const schema = JSON.stringify(request.response_format);
-  const isOffered = (wish: Wish | null): wish is Wish =>
-    wish !== null && schema.includes(wish.kind);
-  return {
-    sources: [],
-    actions: [],
-    facts: [],
-    imageText: '',
-    ...replyTo(data, understand(data), isOffered),
-  };
+  const offered = (Object.keys(offers) as Kind[]).filter((kind) => schema.includes(kind));
+  const asked = understand(data);
+  const reply =
+    offerAction(data, asked, offered) ??
+    answerFromFile(data, asked, offered) ??
+    acknowledge(data, asked) ??
+    answerFromRecords(data, asked, offered) ??
+    giveExamples(asked.locale, data.lookups.length > 0, offered);
+  return { sources: [], actions: [], facts: [], imageText: '', ...reply };
 }
 
-type Reply = Partial<Answer> & Pick<Answer, 'text'>;
-
-function replyTo(
-  data: ChatData,
-  asked: Understanding,
-  isOffered: (wish: Wish | null) => wish is Wish,
-): Reply {
-  const { has, locale, subjects } = asked;
-  const wish = data.attachment?.cameWithQuestion
-    ? undefined
-    : wishesIn(data, asked).find(isOffered);
-  if (wish) {
-    const phrase =
-      wish.kind === 'draftMail'
-        ? 'offerDraft'
-        : wish.kind === 'runScenario'
-          ? 'offerScenario'
-          : 'offer';
-    const sources = data.records
-      .map(({ id }) => id)
-      .filter((id) => Object.values(wish).includes(id));
-    return { text: say(locale, phrase), sources, actions: [wish] };
-  }
-
-  const fromFile = aboutFile(data, asked);
-  if (fromFile) return { ...fromFile, actions: fromFile.actions?.filter(isOffered) ?? [] };
-  const fact = factIn(data, asked);
-  if (fact) return { text: say(locale, 'noted'), facts: [fact] };
-  if (has('thanks') && subjects.length === 0 && data.lookups.length === 0)
-    return { text: say(locale, 'welcome') };
-
-  const { text, records } = reportOn(data, asked);
-  const step = records.map((record) => nextStepFor(record, locale, has('advice'))).find(isOffered);
-  return {
-    text: step && has('advice') ? `${text}\n\n${say(locale, 'nextStep')}` : text,
-    sources: records.map(({ id }) => id),
-    actions: step ? [step] : [],
-  };
+function offerAction(data: ChatData, asked: Understanding, offered: Kind[]): Reply | null {
+  const wish = wishesIn(data, asked).find(({ kind }) => offered.includes(kind));
+  if (!wish || data.attachment?.cameWithQuestion) return null;
+  const sources = data.records.map(({ id }) => id).filter((id) => Object.values(wish).includes(id));
+  return { text: say(asked.locale, offers[wish.kind]), sources, actions: [wish] };
 }
 
-function aboutFile(
+function answerFromFile(
   { attachment }: ChatData,
   { has, subjects, locale }: Understanding,
+  offered: Kind[],
 ): Reply | null {
   if (!attachment) return null;
   const { name, text, cameWithQuestion } = attachment;
@@ -75,24 +56,42 @@ function aboutFile(
   if (passage) return { text: `${say(locale, 'fileSays', name)}\n${passage}` };
   if (!cameWithQuestion && !has('file', 'summary')) return null;
   if (!text) return { text: say(locale, 'image', name) };
+  const promises = offered.includes('createCommitment') ? spotPromises(text).slice(0, 2) : [];
   return {
     text: `${say(locale, 'fileBegins', name)}\n${openingOf(text)}`,
-    actions: spotPromises(text)
-      .slice(0, 2)
-      .map(({ sentence }) => commitmentIn(sentence)),
+    actions: promises.map(({ sentence }) => commitmentIn(sentence)),
   };
 }
 
-function factIn(data: ChatData, asked: Understanding): InferredFact | null {
-  const statement = capitalise(
-    data.question.replace(/^(?:remember that|retenez que|merken Sie sich:?)\s+/i, ''),
+function acknowledge(data: ChatData, asked: Understanding): Reply | null {
+  const statement = data.question.replace(
+    /^(?:remember that|retenez que|merken Sie sich:?)\s+/i,
+    '',
   );
-  const [person] = peopleNamed(data, asked);
-  if (
-    asked.isQuestion ||
-    !LASTING.test(statement) ||
-    !(person || /^(?:I|Je?|Ich)\b/.test(statement))
-  )
-    return null;
-  return { subjectContactId: person?.id ?? null, topic: 'other', statement, confidence: 90 };
+  const people = peopleNamed(data, asked).map(({ id, title }) => ({ id, name: title }));
+  const facts = asked.isQuestion ? [] : spotFacts(capitalise(statement), people);
+  if (facts.length > 0) return { text: say(asked.locale, 'noted'), facts };
+  return asked.has('thanks') && data.lookups.length === 0
+    ? { text: say(asked.locale, 'welcome') }
+    : null;
+}
+
+function answerFromRecords(data: ChatData, asked: Understanding, offered: Kind[]): Reply | null {
+  const report = reportOn(data, asked);
+  if (!report) return null;
+  const wantsAdvice = asked.has('advice');
+  const step = report.records
+    .map((record) => nextStepFor(record, asked.locale, wantsAdvice))
+    .find((wish) => wish && offered.includes(wish.kind));
+  return {
+    text: step && wantsAdvice ? `${report.text}\n\n${say(asked.locale, 'nextStep')}` : report.text,
+    sources: report.records.map(({ id }) => id),
+    actions: step ? [step] : [],
+  };
+}
+
+function giveExamples(locale: Locale, hasSearched: boolean, offered: Kind[]): Reply {
+  const examples = offered.map((kind) => `• ${say(locale, `try.${kind}`)}`);
+  const opening = say(locale, hasSearched ? 'no_search_memory' : 'pillars');
+  return { text: [`${opening} ${say(locale, 'try')}`, ...examples].join('\n') };
 }

@@ -1,6 +1,7 @@
 import type { ChatData } from '@/backend/chat/pillar-answer';
 
-import { asTyped, understand, type Understanding } from '../chat/understand';
+import { namesIn, understand, type Understanding } from '../chat/understand';
+import { peopleNamed } from '../chat/wishes';
 import type { CompletionRequest, ToolCall } from '../protocol';
 
 const MOST_NAMES = 3;
@@ -11,11 +12,7 @@ export function answer(data: ChatData, { messages, tools = [] }: CompletionReque
   const isOffered = ({ name }: ToolCall): boolean =>
     tools.some((tool) => tool.function.name === name);
 
-  const calls = [...listsFor(asked), ...searchesFor(data, asked)].filter(isOffered);
-  if (calls.length > 0 || data.about || asked.has('thanks', 'saveMemo', 'draftMail', 'file'))
-    return calls;
-  // With nothing to go on, the first tool gives the pillar's overview.
-  return tools.slice(0, 1).map((tool) => ({ name: tool.function.name, input: {} }));
+  return [...listsFor(asked), ...searchesFor(data, asked)].filter(isOffered);
 }
 
 function listsFor({ has, subjects }: Understanding): ToolCall[] {
@@ -23,22 +20,22 @@ function listsFor({ has, subjects }: Understanding): ToolCall[] {
   const day = has('tomorrow') ? 1 : 0;
   const lists: [isWanted: boolean, name: string, input?: object][] = [
     [
-      has('overdue', 'owedToUser', 'userOwes', 'commitments', 'completeCommitment'),
+      has('day', 'overdue', 'owedToUser', 'userOwes', 'commitments', 'completeCommitment'),
       'list_commitments',
       { direction, overdueOnly: has('overdue') },
     ],
     [has('drafts'), 'list_drafts'],
     [has('mail'), 'list_mail', { waitingOnly: !has('newest') }],
     [
-      has('meetings'),
+      has('day', 'meetings'),
       'list_meetings',
-      has('today', 'tomorrow') ? { firstDay: day, lastDay: day } : {},
+      has('day', 'today', 'tomorrow') ? { firstDay: day, lastDay: day } : {},
     ],
     [has('quiet'), 'list_quiet_contacts'],
     [has('feeds'), 'list_feeds'],
     [has('scenarios'), 'list_scenarios'],
     [
-      has('news') || (subjects.length > 0 && !has('feeds', 'scenarios')),
+      has('day', 'news') || (subjects.length > 0 && !has('feeds', 'scenarios')),
       'list_news',
       { topic: subjects.join(' ') },
     ],
@@ -46,20 +43,17 @@ function listsFor({ has, subjects }: Understanding): ToolCall[] {
   return lists.filter(([isWanted]) => isWanted).map(([, name, input = {}]) => ({ name, input }));
 }
 
-function searchesFor(
-  { question, about, records }: ChatData,
-  { subjects }: Understanding,
-): ToolCall[] {
-  const opened = records.find(({ id }) => id === about);
-  if (opened?.type === 'contact')
-    return [{ name: 'look_up_person', input: { name: opened.title } }];
+function searchesFor(data: ChatData, asked: Understanding): ToolCall[] {
+  const { subjects } = asked;
+  const capitalised = namesIn(data.question, subjects).slice(0, MOST_NAMES);
+  const opened = data.records.find(({ id, type }) => id === data.about && type === 'contact');
+  const known = opened ?? (capitalised.length === 0 ? peopleNamed(data, asked)[0] : undefined);
+  if (known) return [{ name: 'look_up_person', input: { name: known.title } }];
   if (subjects.length === 0) return [];
 
-  const words = asTyped(question, subjects);
-  const capitalised = words.filter((word) => /^\p{Lu}/u.test(word));
-  const names = (capitalised.length > 0 ? capitalised : words).slice(0, MOST_NAMES);
+  const words = capitalised.length > 0 ? capitalised : subjects.slice(0, MOST_NAMES);
   return [
-    ...names.map((name) => ({ name: 'look_up_person', input: { name } })),
-    { name: 'search_memory', input: { query: subjects.slice(0, 3).join(' ') } },
+    ...words.map((name) => ({ name: 'look_up_person', input: { name } })),
+    { name: 'search_memory', input: { query: words.join(' ') } },
   ];
 }

@@ -12,7 +12,7 @@ export function answer({ pages, question, language }: HelpData): HelpAnswer {
   const words = keyWordsOf(question, locale).filter((word) => !SAYS_NOTHING.test(word));
   const textOf = ({ title, text }: HelpData['pages'][number]): string =>
     `${`${title} `.repeat(4)}${text}`;
-  const [best] = mostRelevant(pages, textOf, words.join(' '), locale);
+  const [best] = words.length === 0 ? pages : mostRelevant(pages, textOf, words.join(' '), locale);
   const held = words.filter(
     (word) => best && mostRelevant([best], textOf, word, locale).length > 0,
   );
