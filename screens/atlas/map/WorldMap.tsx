@@ -1,5 +1,5 @@
 import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { IconButton } from '@/components/IconButton';
@@ -118,7 +118,8 @@ export const WorldMap = memo(function WorldMap(props: WorldMapProps) {
 });
 
 const styles = StyleSheet.create({
-  fill: { flex: 1, overflow: 'hidden' },
+  // A browser scrolls hidden overflow to reach a focused pin, which would shift the map.
+  fill: { flex: 1, overflow: Platform.OS === 'web' ? ('clip' as 'hidden') : 'hidden' },
   zoom: {
     position: 'absolute',
     left: space.sm,
