@@ -1,6 +1,6 @@
-import { compile } from 'html-to-text';
+import type { HtmlToTextOptions } from 'html-to-text';
 
-export const htmlToText = compile({
+const options: HtmlToTextOptions = {
   wordwrap: false,
   limits: { maxDepth: 100 },
   selectors: [
@@ -14,4 +14,11 @@ export const htmlToText = compile({
     // Mail uses tables for layout.
     ...['td', 'th'].map((selector) => ({ selector, format: 'block' })),
   ],
-});
+};
+
+let converter: Promise<(html: string) => string> | undefined;
+
+export async function htmlToText(html: string): Promise<string> {
+  converter ??= import('html-to-text').then(({ compile }) => compile(options));
+  return (await converter)(html);
+}

@@ -5,6 +5,8 @@ import { withoutQuotation } from '@/domain/mail/quotation';
 import { emailAddress } from '@/types/common';
 import type { AutomaticKind } from '@/types/message';
 
+import { htmlToText } from './html-text';
+
 /** All that `parseMail` reads of a message's headers. */
 export const parsedHeaders = [
   ...['from', 'to', 'cc', 'reply-to', 'subject', 'date', 'message-id', 'in-reply-to', 'references'],
@@ -51,7 +53,6 @@ function messageIdsIn(header: string): string[] {
 /** Converted here, because the parser's own conversion wraps lines and lists every image. */
 async function textOf({ text, html }: ParsedMail): Promise<string> {
   if (text?.trim() || !html) return text ?? '';
-  const { htmlToText } = await import('./html-text');
   return htmlToText(html);
 }
 

@@ -1,5 +1,5 @@
 /*
- * Anyone can send mail, and the reply parsers on npm take cubic time on some texts. So each
+ * Anyone can send mail, and email-reply-parser takes more than cubic time on some texts. So each
  * pattern here sees a few short lines at most, and the whole takes linear time.
  */
 const LONGEST_ATTRIBUTION = 300;
@@ -48,7 +48,10 @@ function startsEarlierMail([line = '', ...following]: string[]): boolean {
 
 /** What the sender wrote: replies between quoted lines and the signature stay. */
 export function withoutQuotation(text: string): string {
-  const original = text.replace(/\r\n?/g, '\n').split('\n');
+  const original = text
+    .replace(/\r\n?/g, '\n')
+    .replace(/[^\P{Cc}\t\n]/gu, '')
+    .split('\n');
   const lines = original.map((line) => line.trim());
   const isQuotedFrom = (index: number): boolean =>
     QUOTED.test(lines.slice(index, index + 4).find(Boolean) ?? '');

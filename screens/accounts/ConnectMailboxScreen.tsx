@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { DiscardGuard } from '@/components/DiscardGuard';
@@ -45,7 +46,11 @@ function MailboxLogin({ account }: { account: Account | undefined }): ReactEleme
     syncMail();
     router.dismissTo('/accounts');
   });
-  const submit = (): void => void handleSubmit((login) => link.mutate(login))();
+  const submit = (): void =>
+    void handleSubmit((login) => {
+      Keyboard.dismiss();
+      link.mutate(login);
+    })();
 
   const takesPassword = provider?.password !== 'none';
   const isTryingPassword = link.isPending && 'password' in link.variables;
@@ -62,14 +67,18 @@ function MailboxLogin({ account }: { account: Account | undefined }): ReactEleme
       }
       offlineDetail={t('accounts.needsConnection')}
       footer={
-        takesPassword && (
-          <Button
-            label={t('accounts.connect.submit')}
-            busy={isTryingPassword}
-            disabled={disabled}
-            onPress={submit}
-          />
-        )
+        <>
+          {link.data && <ServerVerdicts refusals={link.data} />}
+          <ErrorNotice error={link.error} />
+          {takesPassword && (
+            <Button
+              label={t('accounts.connect.submit')}
+              busy={isTryingPassword}
+              disabled={disabled}
+              onPress={submit}
+            />
+          )}
+        </>
       }
     >
       <FormField
@@ -96,8 +105,6 @@ function MailboxLogin({ account }: { account: Account | undefined }): ReactEleme
           {...asTyped}
         />
       )}
-      {link.data && <ServerVerdicts refusals={link.data} />}
-      <ErrorNotice error={link.error} />
       {hasAddress &&
         signInProviders.map(({ id: providerId, name }) => (
           <Button

@@ -5,15 +5,16 @@ import { LinkRow, RowGroup } from '@/components/ListRows';
 import { useTable } from '@/hooks/use-records';
 import { useText } from '@/hooks/use-text';
 
-function countOpen({ all }: { all: readonly { status: string }[] }): number {
-  return all.filter(({ status }) => status === 'open').length;
-}
+import { useOpenProposals } from '../arbiter/use-open-proposals';
 
 /** Leads from a linked mailbox to what it has brought. */
 export function FoundInMail(): ReactElement | null {
   const t = useText();
-  const people = useTable('contactProposals', countOpen);
-  const promises = useTable('suggestions', countOpen);
+  const people = useOpenProposals().length;
+  const promises = useTable(
+    'suggestions',
+    ({ all }) => all.filter(({ status }) => status === 'open').length,
+  );
   const waiting = useTable(
     'messages',
     ({ all }) => all.filter(({ state }) => state === 'waiting').length,

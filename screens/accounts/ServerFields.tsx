@@ -69,5 +69,5 @@ export function ServerFields({
 
 const styles = StyleSheet.create({
   fields: { alignItems: 'flex-start' },
-  port: { width: 104 },
+  port: { width: 88 },
 });

@@ -10,9 +10,6 @@ import { createBackend } from '../../support/backend';
 import { ADDRESS } from '../../support/mailbox';
 import { withMailbox } from './setup';
 
-const redirectOf = async (url) =>
-  (await fetch(url, { redirect: 'manual' })).headers.get('location');
-
 async function withConsent() {
   const oauth = {
     port: 0,
@@ -30,7 +27,7 @@ async function withConsent() {
     providerId: 'dev',
     address: ADDRESS,
   });
-  const returned = await redirectOf(await redirectOf(consentUrl));
+  const returned = (await fetch(consentUrl)).headers.get('refresh').replace('0;url=', '');
   expect(returned.startsWith(`${returnUrl}?`)).toBe(true);
   return { ...setup, answer: Object.fromEntries(new URL(returned).searchParams) };
 }
