@@ -4,7 +4,6 @@ import { limits } from '@/constants/limits';
 import { recordId } from '@/types/common';
 import { cardSchema } from '@/types/contact';
 
-import { alertsRouter } from '../alerts/router';
 import { router, userProcedure } from '../trpc/procedures';
 import { importCards, previewImport } from './import/import';
 import { mergeContacts } from './merge';
@@ -13,8 +12,6 @@ import { decideProposals } from './proposals';
 const proposalIds = z.array(recordId).max(limits.contactsPerImport);
 
 export const contactsRouter = router({
-  alerts: alertsRouter,
-
   previewImport: userProcedure
     .input(z.object({ base64: z.string() }))
     .mutation(({ ctx, input }) => previewImport(ctx.user, Buffer.from(input.base64, 'base64'))),

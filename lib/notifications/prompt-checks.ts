@@ -30,6 +30,6 @@ export function promptChecks(records: Records, api: ApiClient): () => void {
     if (changes.every((change) => asked.has(change))) return;
     asked = new Set(changes);
     // After a failure, the next change asks again, and the timed check comes in any case.
-    api.contacts.alerts.check.mutate().catch(() => asked.clear());
+    api.alerts.check.mutate().catch(() => asked.clear());
   });
 }

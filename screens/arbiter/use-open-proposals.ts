@@ -11,6 +11,7 @@ export function useOpenProposals(): ContactProposal[] {
     const open = new Map(
       proposals.filter(({ status }) => status === 'open').map((one) => [one.email, one]),
     );
+    if (open.size === 0) return [];
     for (const { emails } of contacts) for (const email of emails) open.delete(email);
     return [...open.values()].sort(
       (a, b) => b.daysInTouch - a.daysInTouch || b.lastInteractionAt - a.lastInteractionAt,

@@ -63,7 +63,7 @@ test("only the user's own open promises alert, once each and not while snoozed",
 test('a check asked for by the app plans the next one for a due time that is near', async () => {
   const { api, user, clock, addPromise, runDueJobs } = await setUp();
   await addPromise('soon', 10 * MINUTE);
-  await api.contacts.alerts.check();
+  await api.alerts.check();
   clock.now += 11 * MINUTE;
   await runDueJobs();
   expect(await user.list('alerts', (all) => all.where('kind', '==', 'action'))).toMatchObject([
