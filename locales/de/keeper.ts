@@ -8,7 +8,7 @@ export const keeper: typeof english = {
   },
   summary: {
     overdue: '{{number}} überfällig',
-    thisWeek: '{{number}} diese Woche fällig',
+    thisWeek: '{{number}} diese Woche',
     clear: 'Diese Woche ist nichts fällig',
   },
   add: 'Zusage hinzufügen',

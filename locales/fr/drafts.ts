@@ -87,7 +87,7 @@ export const drafts: typeof english = {
     followup: 'Vous souhaitiez donner suite : « {{about}} ».',
     reconnect: 'Vous souhaitiez reprendre contact avec {{name}}.',
     received: 'L’e-mail est arrivé le {{date}}.',
-    due: 'L’échéance est fixée au {{date}}.',
+    due: 'L’échéance a été fixée au {{date}}.',
     lastContact: 'Votre dernier échange date du {{date}}.',
     automatic: 'Keeper a préparé cette relance en raison du retard.',
   },

@@ -8,7 +8,7 @@ export const keeper: typeof english = {
   },
   summary: {
     overdue: '{{number}} en retard',
-    thisWeek: '{{number}} pour cette semaine',
+    thisWeek: '{{number}} cette semaine',
     clear: 'Aucune échéance cette semaine',
   },
   add: 'Ajouter un engagement',

@@ -1,4 +1,3 @@
-import { automaticChases } from '@/backend/commitments/automatic-chases';
 import { prepareDraft } from '@/backend/drafts/prepare';
 import type { UserScope } from '@/backend/records/user-scope';
 import { DAY } from '@/constants/time';
@@ -13,7 +12,7 @@ const commitments = [
   ['offsite-deck', 'owe', amira, 'Share the Lisbon offsite deck', 1],
   ['auditors', 'owe', priya, 'Introduce Priya to the auditors', 2],
   ['reference', 'owe', tom, 'Write a reference for Tom', 12],
-  ['signed-budget', 'owed', amira, 'Envoyer le budget signé', -1],
+  ['signed-budget', 'owed', amira, 'Send the signed budget', -1],
   ['lease', 'owed', marc, 'Review the office lease', 4],
   ['venues', 'owed', sofia, 'Suggest venues for the offsite', 9],
 ] as const;
@@ -28,7 +27,14 @@ export async function addSample(user: UserScope): Promise<void> {
       createdAt: user.server.now() - 6 * DAY,
     }),
   );
-  await automaticChases.run(user, user.server.now());
+  const chase = await prepareDraft(user, {
+    reason: 'chase',
+    source: { collection: 'commitments', id: 'signed-budget' },
+  });
+  await user.update('drafts', chase, {
+    subject: 'Budget 2027',
+    body: 'Bonjour Amira,\n\nJe reviens vers vous au sujet du budget signé. Pourriez-vous me l’envoyer cette semaine ?\n\nBien à vous,\nClaire',
+  });
   await prepareDraft(user, {
     reason: 'followup',
     source: { collection: 'contacts', id: sofia.id },
