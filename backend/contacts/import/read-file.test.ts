@@ -101,7 +101,7 @@ test.each([
   ['tooLarge', 'x'.repeat(10 * 1024 * 1024 + 1)],
   ['tooMany', `Name\n${'Ann\n'.repeat(20_001)}`],
   ['noHeader', 'Date,Amount\n2027-01-01,5'],
-  ['noHeader', ''],
+  ['noContacts', ''],
   ['noContacts', 'Name,Email\n'],
   ['openQuote', 'Name,Email\n"Ann,a@example.org\nBob,b@example.org'],
 ])('refuses with %s', (code, text) => {
