@@ -7,6 +7,7 @@ import type { Draft } from '@/types/draft';
 import type { Message } from '@/types/message';
 import type { User } from '@/types/user';
 
+import { statusOf } from './briefs/status';
 import { localDateOf } from './local-time';
 
 /** All that a widget shows, already translated. */
@@ -78,7 +79,8 @@ function briefBody(
 ): Body {
   const today = localDateOf(now, profile.timezone);
   const brief = briefs.find((candidate) => candidate.type === type && candidate.date === today);
-  if (!brief || brief.status === 'pending') {
+  const status = brief ? statusOf(brief, now) : 'pending';
+  if (!brief || status === 'pending') {
     return {
       status: t('widgets.brief.next', { time: profile[`${type}Time`] }),
       details: [],
@@ -87,7 +89,7 @@ function briefBody(
   }
   const minutes = Math.max(1, Math.round(brief.durationMs / MINUTE));
   return {
-    status: t(`widgets.brief.${brief.status}`, { minutes }),
+    status: t(`widgets.brief.${status}`, { minutes }),
     details: [brief.headline],
     path: `brief/${brief.id}`,
   };

@@ -28,7 +28,7 @@ export function attachProfile(runtime: Runtime): void {
       if (profile && profile.locale !== runtime.texts.language)
         void runtime.texts.changeLanguage(profile.locale);
       if (!profile && records.store.getState().tables.users.hasSynced) {
-        requestProfile(runtime).catch(() => retry.schedule(onProfile));
+        requestProfile(runtime, records).catch(() => retry.schedule(onProfile));
       }
     };
     onProfile();
@@ -50,13 +50,14 @@ export function attachProfile(runtime: Runtime): void {
 }
 
 /** The server makes a new user's profile. For a deleted user it refuses, and the device is wiped. */
-async function requestProfile({ api, session, texts }: Runtime): Promise<void> {
+async function requestProfile({ api, session, texts }: Runtime, records: Records): Promise<void> {
   try {
-    await api.profile.open.mutate({
+    const profile = await api.profile.open.mutate({
       name: session.nameForProfile,
       locale: texts.language as Locale,
       timezone: deviceTimeZone(),
     });
+    records.receive('users', profile);
   } catch (error) {
     const { code } = explainFailure(error);
     if (code !== 'errors.accountDeleted' && code !== 'errors.signedOut') throw error;

@@ -17,6 +17,7 @@ export const profileRouter = router({
         .extend({ timezone: z.string().refine(isTimeZone).catch('UTC') }),
     )
     .mutation(async ({ ctx: { server, token }, input }) => {
-      await openProfile(server, token.uid, { ...input, email: token.email ?? '' });
+      const user = await openProfile(server, token.uid, { ...input, email: token.email ?? '' });
+      return user.profile;
     }),
 });

@@ -3,6 +3,7 @@ import { renderToStaticMarkup } from 'react-dom/server';
 
 import type { Ports } from '../addresses';
 import { calendarLogin } from '../servers/calendar/login';
+import { paperUrl } from '../servers/feeds';
 import { listen, type HttpServer } from '../servers/listen';
 import { caughtInDevelopment } from '../servers/mail-catcher';
 import { devMailbox } from '../servers/mailbox/login';
@@ -41,7 +42,7 @@ function DevPage({ ports }: { ports: Ports }): React.JSX.Element {
           <code>{calendar.password}</code>
         </p>
         <p>
-          Feeds: any public one, or <code>http://127.0.0.1:{ports.feeds}</code>
+          Feeds: any public one, or <code>{paperUrl(ports, 'energy')}</code>
         </p>
         <h2>Stand-ins</h2>
         {!real.MODEL_URL && (

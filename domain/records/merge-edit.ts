@@ -9,7 +9,8 @@ import { keepLosingText } from './keep-losing-text';
  * it. The later edit wins field by field, whichever device sends first.
  */
 export function mergeEdit(stored: Fields | undefined, edit: Edit, now: number): Fields | null {
-  const times = clamped(edit.times, now);
+  // An undone deletion brings the whole record, the server's own fields included.
+  const times = clamped(pick(edit.times, collections[edit.collection].owner?.fields ?? []), now);
   if (!stored || stored.deleted) {
     if (edit.removedAt === null) return recreate(stored, edit, times);
     const removedAt = Math.min(edit.removedAt, now);
@@ -40,7 +41,7 @@ function recreate(tombstone: Fields | undefined, edit: Edit, times: Edit['times'
   if (tombstone && deletionTimeOf(tombstone) > latest(times)) return null;
   return {
     ...pick({ ...edit.base, ...edit.fields }, owner.fields),
-    editedAt: pick(times, owner.fields),
+    editedAt: times,
   };
 }
 

@@ -3,30 +3,25 @@ import {
   collection as collectionAt,
   doc,
   getDocFromServer,
-  getDocsFromServer,
-  limit,
-  onSnapshot,
-  orderBy,
-  query,
   runTransaction,
   serverTimestamp,
   Timestamp,
-  where,
   type CollectionReference,
-  type DocumentSnapshot,
   type Firestore,
   type FirestoreError,
 } from 'firebase/firestore';
 
 import type { CollectionName } from '@/constants/collections';
-import { changeTimeOf, collectionPath, recordFromDocument } from '@/domain/records/documents';
+import { collectionPath, recordFromDocument } from '@/domain/records/documents';
 import type { Edit } from '@/domain/records/edits';
 import { mergeEdit } from '@/domain/records/merge-edit';
 import { collections } from '@/types/records';
 
-import type { Change, Cursor, Remote } from '../records/remote';
+import type { Change, Remote } from '../records/remote';
+import { downloadCollection } from './download';
+import { listenToCollection, listenToProfile } from './listen';
+import { BEGINNING, changeOf } from './snapshots';
 
-const BEGINNING: Cursor = { seconds: 0, nanoseconds: 0 };
 const REFUSALS = ['permission-denied', 'invalid-argument'];
 /** The server's time of our write is not known yet, only that it follows the version we read. */
 const JUST_AFTER_MS = 0.01;
@@ -76,70 +71,15 @@ export function firestoreRemote(
     fetch,
 
     async download(collection) {
-      if (collection === 'users') {
-        const profile = await fetch(collection, uid);
-        return { records: profile ? [profile] : [], cursor: BEGINNING };
-      }
-      // The cursor comes first, so that whatever changes during the download is heard afterwards.
-      const [latest] = (
-        await getDocsFromServer(query(at(collection), orderBy('changedAt', 'desc'), limit(1)))
-      ).docs;
-      if (!latest) return { records: [], cursor: BEGINNING };
-      const { onDevice } = collections[collection];
-      const parts = [
-        onDevice
-          ? query(at(collection), orderBy(onDevice.by, 'desc'), limit(onDevice.newest))
-          : at(collection),
-      ];
-      if (onDevice?.always)
-        parts.push(
-          query(at(collection), where(onDevice.always.field, 'in', onDevice.always.values)),
-        );
-      const documents = (await Promise.all(parts.map((part) => getDocsFromServer(part)))).flatMap(
-        ({ docs }) => docs,
-      );
-      return {
-        records: documents.flatMap(
-          (document) => recordFromDocument(collection, document.data()) ?? [],
-        ),
-        cursor: cursorOf(latest),
-      };
+      if (collection !== 'users') return downloadCollection(collection, at(collection));
+      const profile = await fetch(collection, uid);
+      return { records: profile ? [profile] : [], cursor: BEGINNING };
     },
 
-    listen(collection, after, onChanges, onError) {
-      const everyAnswer = { includeMetadataChanges: true };
-      if (collection === 'users') {
-        return onSnapshot(
-          doc(at(collection), uid),
-          everyAnswer,
-          (snapshot) => {
-            if (!snapshot.metadata.fromCache) onChanges([changeOf(collection, snapshot)], after);
-          },
-          onError,
-        );
-      }
-      const changed = query(
-        at(collection),
-        where('changedAt', '>', new Timestamp(after.seconds, after.nanoseconds)),
-        orderBy('changedAt'),
-      );
-      let unconfirmed: Change[] = [];
-      return onSnapshot(
-        changed,
-        everyAnswer,
-        (snapshot) => {
-          const changes = snapshot.docChanges().filter(({ type }) => type !== 'removed');
-          unconfirmed = unconfirmed.concat(
-            changes.map((change) => changeOf(collection, change.doc)),
-          );
-          // An answer from the SDK's cache may have gaps, which a cursor must not step over.
-          if (snapshot.metadata.fromCache) return;
-          const last = snapshot.docs.at(-1);
-          onChanges(unconfirmed.splice(0), last ? cursorOf(last) : after);
-        },
-        onError,
-      );
-    },
+    listen: (collection, after, listener) =>
+      collection === 'users'
+        ? listenToProfile(doc(at(collection), uid), listener)
+        : listenToCollection(collection, at(collection), after, listener),
 
     async send(edit) {
       try {
@@ -152,18 +92,4 @@ export function firestoreRemote(
       }
     },
   };
-}
-
-function changeOf(collection: CollectionName, snapshot: DocumentSnapshot): Change {
-  const document = snapshot.data();
-  return {
-    id: snapshot.id,
-    changedAt: document ? changeTimeOf(document) : null,
-    record: recordFromDocument(collection, document),
-  };
-}
-
-function cursorOf(snapshot: DocumentSnapshot): Cursor {
-  const { seconds, nanoseconds } = snapshot.get('changedAt') as Timestamp;
-  return { seconds, nanoseconds };
 }

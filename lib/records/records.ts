@@ -130,8 +130,13 @@ export class Records {
   async fetch(collection: CollectionName, id: string): Promise<boolean> {
     await this.load(collection);
     const record = await this.remote?.fetch(collection, id);
-    if (record) void this.replicas[collection].pin(record);
+    if (record) this.receive(collection, record);
     return Boolean(record);
+  }
+
+  /** Takes in a record that the API returned, without waiting for the listener to bring it. */
+  receive(collection: CollectionName, record: AnyRecord): void {
+    void this.replicas[collection].pin(record);
   }
 
   /** Sends the queue now. Resolves when it is empty or cannot be sent. */

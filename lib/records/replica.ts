@@ -52,8 +52,9 @@ export class Replica {
     let stopListening: (() => void) | undefined;
     let settling: ReturnType<typeof setTimeout> | undefined;
 
-    const onChanges = (changes: Change[], cursor: Cursor): void => {
+    const onChanges = (changes: Change[], cursor: Cursor | null): void => {
       retry.reset();
+      if (!cursor) return void this.apply(changes);
       this.markSynced(changes.length > 0 ? rewound(cursor) : cursor);
       void this.apply(changes).then(onCurrent);
       clearTimeout(settling);
@@ -62,15 +63,14 @@ export class Replica {
         void this.save();
       }, SETTLE_SECONDS * SECOND);
     };
+    const onError = (): void => retry.schedule(connect);
     const connect = (): void => {
       this.catchUp(remote).then(
         (cursor) => {
           if (!stopped)
-            stopListening = remote.listen(this.collection, cursor, onChanges, () =>
-              retry.schedule(connect),
-            );
+            stopListening = remote.listen(this.collection, cursor, { onChanges, onError });
         },
-        () => stopped || retry.schedule(connect),
+        () => stopped || onError(),
       );
     };
     connect();

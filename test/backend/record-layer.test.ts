@@ -96,6 +96,27 @@ test('an offline edit shows at once, survives a restart and is sent afterwards',
   expect(await user.get('commitments', id)).toMatchObject({ text: 'Send the deck' });
 });
 
+test('a deletion that is undone before it was sent changes nothing', async () => {
+  const { user, newDevice } = await setUp();
+  const { records } = await newDevice();
+  const ada = records.get('contacts', 'ada');
+  records.remove('contacts', 'ada');
+  records.create('contacts', ada, 'ada');
+  await records.flush();
+  expect(records.store.getState().refused).toEqual([]);
+  expect(await user.get('contacts', 'ada')).toEqual({ ...ada, changedAt: expect.any(Number) });
+});
+
+test('an import larger than a page reaches an open device and a new one', async () => {
+  const { user, newDevice } = await setUp();
+  const open = await newDevice();
+  await user.writeEach([...Array(1_100).keys()], (transaction, n) =>
+    transaction.put('facts', `f${n}`, { statement: 'Rows', confidence: 1, createdAt: n }),
+  );
+  await expect.poll(() => open.records.all('facts').length).toBe(1_100);
+  expect((await newDevice()).records.all('facts')).toHaveLength(1_100);
+});
+
 test('a refused edit rolls back, and its text is kept until the user has seen it', async () => {
   const { user, newDevice } = await setUp();
   await user.put('drafts', 'd', {
