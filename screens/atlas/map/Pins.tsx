@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { Text } from '@/components/Text';
@@ -99,9 +99,15 @@ const styles = StyleSheet.create({
     position: 'absolute',
     width: WORLD * MAX_ZOOM,
     height: WORLD * MAX_ZOOM,
-    pointerEvents: 'box-none',
+    // In a browser an animated view's style is plain CSS, which has no "box-none".
+    pointerEvents: Platform.OS === 'web' ? 'none' : 'box-none',
   },
-  place: { position: 'absolute', left: -size.touch / 2, top: -size.touch / 2 },
+  place: {
+    position: 'absolute',
+    left: -size.touch / 2,
+    top: -size.touch / 2,
+    pointerEvents: 'auto',
+  },
   centred: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
   halo: { padding: 4, borderRadius: radius.pill, backgroundColor: colors.goldTint },
   highHalo: { padding: 8, backgroundColor: colors.goldEdge },
