@@ -47,3 +47,18 @@ export function gapsUpTo(gaps: UidRange[], uid: number): UidRange[] {
     .filter(({ from }) => from <= uid)
     .map(({ from, to }) => ({ from, to: Math.min(to, uid) }));
 }
+
+export function uidSetOf(ranges: UidRange[]): string {
+  return ranges.map(({ from, to }) => (from === to ? from : `${from}:${to}`)).join();
+}
+
+/** Neighbours are joined: some servers match each part of a UID set against the whole folder. */
+export function rangesOf(uids: number[]): UidRange[] {
+  const ranges: UidRange[] = [];
+  for (const uid of [...uids].sort((one, other) => one - other)) {
+    const last = ranges.at(-1);
+    if (last?.to === uid - 1) last.to = uid;
+    else ranges.push({ from: uid, to: uid });
+  }
+  return ranges;
+}

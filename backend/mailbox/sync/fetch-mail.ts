@@ -3,6 +3,7 @@ import type { FetchMessageObject, ImapFlow, MessageStructureObject } from 'imapf
 import { logFailure } from '../../log';
 import type { Delivery } from '../message-record';
 import { parsedHeaders, parseMail, type Mail } from '../parse-mail';
+import { rangesOf, uidSetOf } from './cursor';
 
 /** Only the start of a message is fetched, so its attachments cost nothing. */
 const START_BYTES = 128 * 1024;
@@ -66,7 +67,7 @@ export async function fetchMail(
   const query = { flags: true, internalDate: true, size: withText, headers: parsedHeaders, source };
   const asked = new Set(uids);
   const answers: FetchMessageObject[] = [];
-  for await (const answer of imap.fetch(uids, query, { uid: true })) {
+  for await (const answer of imap.fetch(uidSetOf(rangesOf(uids)), query, { uid: true })) {
     // A server may report flag changes in between.
     if (answer.headers && asked.delete(answer.uid)) answers.push(answer);
   }

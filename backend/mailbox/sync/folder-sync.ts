@@ -9,7 +9,7 @@ import type { UserScope } from '../../records/user-scope';
 import { searchUids } from '../imap';
 import { messageRecord, type Folder, type Recipient } from '../message-record';
 import { storeMessages } from '../store-messages';
-import { caughtUp, gapsUpTo, type FolderCursor } from './cursor';
+import { caughtUp, gapsUpTo, uidSetOf, type FolderCursor } from './cursor';
 import { fetchMail } from './fetch-mail';
 import { clearHandledElsewhere } from './handled-elsewhere';
 
@@ -120,7 +120,7 @@ export class FolderSync {
   private async findPending(): Promise<void> {
     if (this.cursor.gaps.length === 0) return;
     const { imap, user } = this.mailbox;
-    const uid = this.cursor.gaps.map(({ from, to }) => `${from}:${to}`).join();
+    const uid = uidSetOf(this.cursor.gaps);
     // A day more, because servers compare dates in their own time zone.
     const within = (windowMs: number): Promise<number[]> =>
       searchUids(imap, {

@@ -14,10 +14,11 @@ export async function clearHandledElsewhere(
   imap: ImapFlow,
   watched: Watched,
 ): Promise<Watched> {
-  const uids = Object.keys(watched).join();
-  if (!uids) return watched;
-  const present = new Set(await searchUids(imap, { uid: uids, deleted: false }));
-  const answered = new Set(await searchUids(imap, { uid: uids, answered: true }));
+  const uids = Object.keys(watched).map(Number);
+  if (uids.length === 0) return watched;
+  const span = `${Math.min(...uids)}:${Math.max(...uids)}`;
+  const present = new Set(await searchUids(imap, { uid: span, deleted: false }));
+  const answered = new Set(await searchUids(imap, { uid: span, answered: true }));
 
   const rest: Watched = {};
   const cleared = new Map<string, Triage>();
