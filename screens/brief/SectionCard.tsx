@@ -37,8 +37,10 @@ export const SectionCard = memo(function SectionCard(props: SectionCardProps): R
     (positionMs) =>
       isSpoken(brief) && brief.sections[indexAt(brief.sections, positionMs)] === section,
   );
-  const [isOpened, setOpened] = useState(isSought);
-  const isOpen = isOpened || isCurrent || !isSpoken(brief);
+  const [choice, setChoice] = useState<boolean | null>(isSought || null);
+  // A section that was folded while it played opens again when the voice returns to it.
+  if (choice === false && !isCurrent && isSpoken(brief)) setChoice(null);
+  const isOpen = choice ?? (isCurrent || !isSpoken(brief));
   useEffect(() => {
     if (isSought && card.current) reveal(card.current);
   }, [isSought, reveal]);
@@ -49,7 +51,7 @@ export const SectionCard = memo(function SectionCard(props: SectionCardProps): R
           <Touchable
             label={`${section.index} ${section.title}`}
             aria-expanded={isOpen}
-            onPress={() => setOpened(!isOpen)}
+            onPress={() => setChoice(!isOpen)}
             style={styles.heading}
           >
             <Text size="caption" tone="gold" weight="bold">

@@ -6,6 +6,7 @@ import { colors } from '@/constants/theme';
 export const WAVEFORM_HEIGHT = 56;
 const BAR_WIDTH = 3;
 const LOUDEST = 99;
+const FLOOR_SHARE = 0.85;
 
 interface WaveformProps {
   levels: number[];
@@ -19,9 +20,11 @@ export const Waveform = memo(function Waveform({
   playedBars,
   width,
 }: WaveformProps): ReactElement {
+  // Speech is even over seconds, so the scale starts near the quietest bar to show its shape.
+  const floor = FLOOR_SHARE * Math.min(...levels);
   const bars = levels.map((level, index) => {
     const x = ((index + 0.5) * width) / levels.length;
-    const height = 2 + (level / LOUDEST) * (WAVEFORM_HEIGHT - 2 * BAR_WIDTH);
+    const height = 2 + ((level - floor) / (LOUDEST - floor)) * (WAVEFORM_HEIGHT - 2 * BAR_WIDTH);
     return `M${x.toFixed(1)} ${((WAVEFORM_HEIGHT - height) / 2).toFixed(1)}v${height.toFixed(1)}`;
   });
   return (

@@ -1,11 +1,11 @@
-import { useCallback, useMemo, useRef, type RefObject } from 'react';
+import { useCallback, useMemo, useRef, useState, type RefObject } from 'react';
 import type { ScrollView, ScrollViewProps, View } from 'react-native';
 
 import { SECOND } from '@/constants/time';
 
 /** After scrolling by hand, the reader is left alone for this long. */
 const HANDS_OFF_MS = 5 * SECOND;
-const ROOM_ABOVE = 88;
+const ROOM_ABOVE = 56;
 
 interface FollowVoice {
   scroller: RefObject<ScrollView | null>;
@@ -18,21 +18,26 @@ interface FollowVoice {
 export function useFollowVoice(): FollowVoice {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
-  const view = useRef({ top: 0, height: 0, draggedAt: 0 });
+  const view = useRef({ top: 0, draggedAt: 0 });
+  const [viewHeight, setViewHeight] = useState(0);
 
-  const reveal = useCallback((sentence: View) => {
-    if (!content.current || Date.now() - view.current.draggedAt < HANDS_OFF_MS) return;
-    sentence.measureLayout(content.current, (_left, top, _width, height) => {
-      const offset = top - view.current.top;
-      if (offset < 0 || offset + height > view.current.height)
-        scroller.current?.scrollTo({ y: Math.max(top - ROOM_ABOVE, 0) });
-    });
-  }, []);
+  const reveal = useCallback(
+    (sentence: View) => {
+      const isReading = Date.now() - view.current.draggedAt < HANDS_OFF_MS;
+      if (!content.current || viewHeight === 0 || isReading) return;
+      sentence.measureLayout(content.current, (_left, top, _width, height) => {
+        const offset = top - view.current.top;
+        if (offset < 0 || offset + height > viewHeight)
+          scroller.current?.scrollTo({ y: Math.max(top - ROOM_ABOVE, 0) });
+      });
+    },
+    [viewHeight],
+  );
 
   const scrollProps = useMemo<ScrollViewProps>(
     () => ({
       scrollEventThrottle: 100,
-      onLayout: ({ nativeEvent }) => (view.current.height = nativeEvent.layout.height),
+      onLayout: ({ nativeEvent }) => setViewHeight(nativeEvent.layout.height),
       onScroll: ({ nativeEvent }) => (view.current.top = nativeEvent.contentOffset.y),
       onScrollBeginDrag: () => (view.current.draggedAt = Date.now()),
     }),
