@@ -67,6 +67,11 @@ describe('series', () => {
     expect(startsOf(content)).toEqual(['03-15T08:00', '03-23T14:00', '04-01T10:00', '04-02T12:00']);
   });
 
+  test('a series on the 31st is still on the 31st after a February', () => {
+    const monthly = event('DTSTART:20261231T090000Z', 'RRULE:FREQ=MONTHLY;COUNT=9');
+    expect(startsOf(file(monthly))).toEqual(['03-31T09:00']);
+  });
+
   test('a moved instance keeps its key', () => {
     const keys = (...events) =>
       read(file(...events))

@@ -22,6 +22,15 @@ function mostSteps(rule: string): number {
   return rule.includes('FREQ=MONTHLY') ? 2_400 : 20_000;
 }
 
+/** Unless the day is spelled out, the library lets a series on the 29th to 31st slip to the 28th. */
+function withImpliedDay(rule: string, { wallClock }: Moment): string {
+  if (!/FREQ=(MONTH|YEAR)LY/.test(rule) || /BY(\w*DAY|WEEKNO)=|RSCALE=/.test(rule)) return rule;
+  const first = new Date(wallClock);
+  const lacksMonth = rule.includes('FREQ=YEARLY') && !rule.includes('BYMONTH=');
+  const month = lacksMonth ? `;BYMONTH=${first.getUTCMonth() + 1}` : '';
+  return `${rule}${month};BYMONTHDAY=${first.getUTCDate()}`;
+}
+
 /** The starts that a rule gives in and around a period. */
 function repeat(rule: string, first: Moment, { from, to }: Period): Moment[] {
   const parts = rule.toUpperCase().replace(/\s/g, '').split(';');
@@ -33,7 +42,7 @@ function repeat(rule: string, first: Moment, { from, to }: Period): Moment[] {
   const stamp = new Date(first.wallClock).toISOString().replace(/[-:]|\.000/g, '');
   const openRule = parts.filter((part) => !/^(UNTIL=|COUNT=(0|-)|X-|$)|=$/.test(part)).join(';');
   const wallClocks = new RRuleTemporal({
-    rruleString: `DTSTART:${stamp}\nRRULE:${openRule}`,
+    rruleString: `DTSTART:${stamp}\nRRULE:${withImpliedDay(openRule, first)}`,
     maxIterations: mostSteps(openRule),
   })
     .between(new Date(from - DAY), new Date(last), true)
