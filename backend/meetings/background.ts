@@ -38,7 +38,7 @@ async function sharedWith(
 ): Promise<Omit<Background, 'contacts' | 'messages'>> {
   if (contactIds.length === 0)
     return { commitments: [], earlierMeetings: [], debriefNotes: [], facts: [] };
-  const [commitments, earlierMeetings, facts] = await Promise.all([
+  const [commitments, recent, facts] = await Promise.all([
     user.list('commitments', (all) =>
       all.where('contactId', 'in', contactIds).where('status', 'in', ['open', 'chased']).limit(50),
     ),
@@ -47,10 +47,14 @@ async function sharedWith(
         .where('attendeeContactIds', 'array-contains-any', contactIds)
         .where('startAt', '<', before)
         .orderBy('startAt', 'desc')
-        .limit(3),
+        .limit(8),
     ),
     factsForPrompt(user, contactIds),
   ]);
+  // Of a series, only the last meeting and those with notes say anything.
+  const earlierMeetings = recent.filter(
+    (each) => each.debriefNoteId ?? each === recent.find(({ title }) => title === each.title),
+  );
   const noteIds = earlierMeetings.flatMap(({ debriefNoteId }) => debriefNoteId ?? []);
   return {
     commitments,

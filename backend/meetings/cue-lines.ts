@@ -5,13 +5,14 @@ import type { Message } from '@/types/message';
 
 import type { Background } from './background';
 
-const LINE_CHARACTERS = 220;
+const LINE_CHARACTERS = 160;
 const LINES_PER_SECTION = 5;
 const MOST_COMMITMENTS = 10;
 
 export function shortened(text: string): string {
   const letters = [...text.replace(/\s+/g, ' ').trim()];
-  return letters.slice(0, LINE_CHARACTERS).join('') + (letters.length > LINE_CHARACTERS ? '…' : '');
+  if (letters.length <= LINE_CHARACTERS) return letters.join('');
+  return `${letters.slice(0, LINE_CHARACTERS).join('').replace(/ \S*$/, '')}…`;
 }
 
 function nameOf({ contacts }: Background, contactId: string | null): string {

@@ -10,12 +10,12 @@ import { refreshCueCard } from './cue-card';
 
 export const MEETINGS_JOB = 'prepareMeetings';
 
-const MOST_CARDS_AHEAD = 20;
+const MOST_CARDS_AHEAD = 30;
 const CARDS_KEPT_FOR = 7 * DAY;
 /** The job cannot sleep: a meeting added by hand is written by the app, which does not wake it. */
 const IDLE_FOR = 3 * HOUR;
 
-async function makeCards(user: UserScope, meetings: Meeting[]): Promise<void> {
+async function makeCards(user: UserScope, meetings: Set<Meeting>): Promise<void> {
   for (const { id } of meetings) {
     const card = await refreshCueCard(user, id).catch((error: unknown) => {
       if (problemOf(error).code !== 'errors.notFound') throw error;
@@ -36,31 +36,29 @@ function dropOldCards(user: UserScope): Promise<void> {
   });
 }
 
-/** Counts ended meetings as contact and makes the cards of today's others. Returns when to do so again. */
+/** Counts ended meetings as contact and makes today's cards. Returns when to do so again. */
 export async function prepareMeetings(user: UserScope): Promise<number> {
   const now = user.server.now();
   const { timezone, morningTime } = user.profile;
   const midnight = startOfLocalDay(addLocalDays(user.today(), 1), timezone);
-  const [unfinished] = await Promise.all([
+  const [todays] = await Promise.all([
     user.list('meetings', (all) =>
       all
-        .where('endAt', '>', now)
-        .where('endAt', '<=', midnight + IDLE_FOR)
-        .orderBy('endAt')
+        .where('startAt', '>=', startOfLocalDay(user.today(), timezone))
+        .where('startAt', '<', midnight)
+        .orderBy('startAt')
         .limit(MOST_CARDS_AHEAD),
     ),
     countPastMeetings(user),
     dropOldCards(user),
   ]);
-  const [next] = unfinished;
-  if (!next) return Math.min(now + IDLE_FOR, midnight);
+  const unfinished = todays.filter(({ endAt }) => endAt > now);
+  await makeCards(user, new Set([...todays.filter(({ cueCard }) => !cueCard), ...unfinished]));
 
-  await makeCards(
-    user,
-    [...unfinished].sort((a, b) => Number(!b.cueCard) - Number(!a.cueCard)),
-  );
+  const latest = Math.min(now + IDLE_FOR, midnight, ...unfinished.map(({ endAt }) => endAt));
+  if (unfinished.length === 0) return latest;
   const beforeWaking = instantAt(user.today(), morningTime, timezone) - HOUR;
-  return Math.min(Math.max(now + HOUR, beforeWaking), now + IDLE_FOR, next.endAt);
+  return Math.min(Math.max(now + HOUR, beforeWaking), latest);
 }
 
 export const meetingJobs: Record<string, Job> = {
