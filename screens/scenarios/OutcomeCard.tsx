@@ -61,7 +61,7 @@ export function OutcomeCard({
       </Column>
       {isOpen && (
         <>
-          <Column gap="xs">
+          <Column gap="sm">
             <SectionLabel>{t('scenarios.signs')}</SectionLabel>
             {outcome.signs.map((sign, index) => {
               const isWatched = scenario.watches.some((watch) => watch.sign === sign);
