@@ -1,12 +1,16 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radius, space } from '@/constants/theme';
+import { useKeyboardHeight } from '@/hooks/use-keyboard-height';
+import { useIsLocked } from '@/hooks/use-runtime';
 import { useText } from '@/hooks/use-text';
 
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -16,21 +20,23 @@ interface SheetProps {
 }
 
 /** A short question or choice over the screen. It is open for as long as it is rendered. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+export function Sheet({ title, onClose, children }: SheetProps): ReactElement | null {
   const t = useText();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+  const isFocused = useIsFocused();
+  const isLocked = useIsLocked();
+
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
+
+  // It would otherwise lie above the lock, or above a screen that a notification has opened.
+  if (isLocked || !isFocused) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, { paddingTop: insets.top + space.lg }]}
+    <Overlay fadesIn label={title} onEscape={onClose}>
+      <View
+        style={[styles.scrim, { paddingTop: insets.top + space.lg, paddingBottom: keyboardHeight }]}
       >
         <Pressable
           accessible={false}
@@ -49,8 +55,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
             {children}
           </ScrollView>
         </View>
-      </KeyboardAvoidingView>
-    </Modal>
+      </View>
+    </Overlay>
   );
 }
 

@@ -37,3 +37,7 @@ export function useSession<Value>(select: (state: SessionState) => Value): Value
 export function useOnline(): boolean {
   return useStore(useRuntime().connection, ({ online }) => online);
 }
+
+export function useIsLocked(): boolean {
+  return useStore(useRuntime().lock, ({ isEnabled, isAdmitted }) => isEnabled && !isAdmitted);
+}

@@ -18,8 +18,10 @@ export function NoteMenu({ note }: { note: Note }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const close = (): void => setIsOpen(false);
 
-  // iOS dismisses a share sheet together with the sheet under it, so the menu closes afterwards.
-  const share = (): void => void files.shareText(sharedText(note)).catch(showError).finally(close);
+  function share(): void {
+    close();
+    files.shareText(sharedText(note)).catch(showError);
+  }
 
   function remove(): void {
     close();

@@ -13,9 +13,10 @@ import { OpeningScreen } from './OpeningScreen';
 import { RefusedEditSheet } from './RefusedEditSheet';
 
 const pageOptions = { headerShown: false } as const;
+/** Pages that slide up. Above a true modal, iOS would turn each further page into a card. */
 const modalOptions = {
   ...pageOptions,
-  presentation: 'fullScreenModal',
+  gestureEnabled: false,
   animation: 'slide_from_bottom',
 } as const;
 
