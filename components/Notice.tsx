@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { colors, radius, space } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useErrorText } from '@/hooks/use-text';
 
 import { Icon, type IconName } from './Icon';
@@ -20,6 +21,9 @@ export function Notice({
   icon = tone === 'danger' ? 'alert-circle' : 'info',
   children,
 }: NoticeProps): ReactElement {
+  const isOutcome = tone === 'danger' || tone === 'success';
+  const words = Children.toArray(children).filter((child) => typeof child === 'string');
+  useAnnouncement(isOutcome ? words.join('') : undefined);
   return (
     <Row role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite" style={styles.notice}>
       <Icon name={icon} size={16} tone={tone} />

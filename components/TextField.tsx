@@ -1,7 +1,8 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps, type TextStyle } from 'react-native';
 
 import { colors, radius, size, space, typeScale } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -28,6 +29,11 @@ export function Input({ label, multiline, style, ...rest }: InputProps): ReactEl
   );
 }
 
+/** As tall as its text, up to any `maxHeight`. */
+export function GrowingInput({ style, ...rest }: InputProps): ReactElement {
+  return <Input multiline style={[styles.growing, style]} {...rest} />;
+}
+
 export interface TextFieldProps extends InputProps {
   hint?: string;
   error?: string;
@@ -45,6 +51,7 @@ export function TextField({
   ...rest
 }: TextFieldProps): ReactElement {
   const [focused, setFocused] = useState(false);
+  useAnnouncement(error);
   return (
     <Column gap="xs">
       <Text aria-hidden size="caption" tone="muted" style={styles.note}>
@@ -95,6 +102,8 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     textAlignVertical: 'top',
   },
+  // A phone's field grows by itself, and on iOS one with a set height never reports its growth.
+  growing: Platform.OS === 'web' ? ({ fieldSizing: 'content' } as TextStyle) : {},
   box: {
     paddingRight: space.xs,
     borderRadius: radius.field,

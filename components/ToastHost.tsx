@@ -4,13 +4,14 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { colors, radius, size, space } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { hideToast, toastStore, type Toast } from '@/lib/toast';
 
 import { Button } from './Button';
 import { Row } from './Layout';
 import { Text } from './Text';
 
-/** Part of each screen, because nothing at the root can be drawn above an iOS modal. */
+/** Part of each screen, so that it stays clear of that screen's footer and of the keyboard. */
 export function ToastHost({ bottom }: { bottom: number }): ReactElement | null {
   const { toast } = useStore(toastStore);
   return toast && <FocusedToast toast={toast} bottom={bottom} />;
@@ -23,7 +24,9 @@ function FocusedToast({
   toast: Toast;
   bottom: number;
 }): ReactElement | null {
-  if (!useIsFocused()) return null;
+  const isFocused = useIsFocused();
+  useAnnouncement(isFocused ? message : undefined);
+  if (!isFocused) return null;
   return (
     <Row role="status" aria-live="polite" style={[styles.toast, { bottom }]}>
       <Text style={styles.message}>{message}</Text>

@@ -32,7 +32,8 @@ export function Scrubber({ brief }: { brief: SpokenBrief }): ReactElement {
     <View>
       <View
         accessible
-        role="slider"
+        // iOS makes nothing of role="slider".
+        accessibilityRole="adjustable"
         aria-label={t('brief.player.position')}
         aria-valuemin={0}
         aria-valuemax={Math.ceil(durationMs / SECOND)}

@@ -6,15 +6,15 @@ import { DictationButton, DictationHint } from '@/components/DictationButton';
 import { IconButton } from '@/components/IconButton';
 import { ChipRow } from '@/components/Layout';
 import { ErrorNotice, Notice } from '@/components/Notice';
+import { GrowingInput } from '@/components/TextField';
 import { limits } from '@/constants/limits';
-import { colors, radius, space } from '@/constants/theme';
+import { colors, radius, size, space, typeScale } from '@/constants/theme';
 import { useOnline } from '@/hooks/use-runtime';
 import { useText } from '@/hooks/use-text';
 import { confirmByTouch } from '@/lib/haptics';
 import type { Pillar } from '@/types/chat-message';
 
 import { pickFile, pickPhoto, type Attachment } from './attachments';
-import { GrowingInput } from './GrowingInput';
 import { useUnsentText } from './use-unsent-text';
 
 interface ComposerProps {
@@ -34,6 +34,7 @@ export function Composer({ pillar, isWriting, onSend, onStop }: ComposerProps): 
   const question = text.trim();
   const excess = question.length - limits.chatCharacters;
   const takesFiles = pillar !== 'concierge';
+  const prompt = t('chat.ask', { name: t(`chat.${pillar}.name`) });
 
   function send(): void {
     confirmByTouch();
@@ -97,9 +98,11 @@ export function Composer({ pillar, isWriting, onSend, onStop }: ComposerProps): 
           />
         )}
         <GrowingInput
-          label={t('chat.ask', { name: t(`chat.${pillar}.name`) })}
+          label={prompt}
+          placeholder={prompt}
           value={text}
           onChangeText={setText}
+          style={styles.input}
         />
         <DictationButton onText={append} />
         {isWriting ? (
@@ -127,6 +130,13 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
+  },
+  input: {
+    ...typeScale.body,
+    flex: 1,
+    maxHeight: size.touch + 5 * typeScale.body.lineHeight,
+    paddingHorizontal: 0,
+    paddingVertical: (size.touch - typeScale.body.lineHeight) / 2,
   },
   indented: { paddingLeft: space.md },
 });

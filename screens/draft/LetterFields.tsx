@@ -1,29 +1,20 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column, Divider, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
-import { Input, type InputProps } from '@/components/TextField';
-import { size, typeScale } from '@/constants/theme';
+import { GrowingInput, type InputProps } from '@/components/TextField';
+import { typeScale } from '@/constants/theme';
 
 /** Shows all of its text, since that is what gets approved. Without `onChangeText` it is read-only. */
 export function WholeText({ style, ...input }: InputProps): ReactElement {
-  const [height, setHeight] = useState<number>(size.touch);
   if (!input.onChangeText)
     return (
       <Text selectable size="reading" style={[styles.text, style]}>
         {input.value}
       </Text>
     );
-  return (
-    <Input
-      multiline
-      scrollEnabled={false}
-      onContentSizeChange={({ nativeEvent }) => setHeight(nativeEvent.contentSize.height)}
-      style={[styles.text, style, { height }]}
-      {...input}
-    />
-  );
+  return <GrowingInput scrollEnabled={false} style={[styles.text, style]} {...input} />;
 }
 
 export function HeaderField({
