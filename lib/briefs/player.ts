@@ -80,7 +80,7 @@ export class Player {
 
   setSpeed(wanted: number): void {
     const speed = clampSpeed(wanted);
-    // On iOS, setting a rate is what starts playback, so a paused track gets it at its next play.
+    // A paused track gets its speed when it next plays.
     if (this.store.getState().isPlaying && this.track?.isLoaded) this.track.setSpeed(speed);
     this.update({ speed });
   }

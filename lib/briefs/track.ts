@@ -90,6 +90,7 @@ export class Track {
     }
     if (status.didJustFinish) return this.events.onEnded();
     this.events.onProgress(Math.round(this.audio.currentTime * SECOND));
-    if (!status.isBuffering) this.events.onPlayingChange(!this.audio.paused);
+    // Android calls a buffering track paused, and a status can be older than the last seek.
+    if (!this.audio.isBuffering) this.events.onPlayingChange(!this.audio.paused);
   }
 }

@@ -24,6 +24,8 @@ export const dictation: Dictation = {
 
   async listen(lang, onPhrase) {
     if (!(await recognition.requestPermissionsAsync()).granted) return;
+    // Recognition leaves iOS set up for recording, in which a brief is barely audible.
+    const audioSession = recognition.getAudioSessionCategoryAndOptionsIOS();
     const listeners = [
       recognition.addListener('result', ({ isFinal, results: [best] }) => {
         if (isFinal && best?.transcript.trim()) onPhrase(best.transcript.trim());
@@ -37,7 +39,10 @@ export const dictation: Dictation = {
         }),
       );
       recognition.start({ lang, continuous: true, addsPunctuation: true });
-    }).finally(() => listeners.forEach((listener) => listener.remove()));
+    }).finally(() => {
+      listeners.forEach((listener) => listener.remove());
+      recognition.setCategoryIOS(audioSession);
+    });
   },
 
   stop: () => recognition.stop(),

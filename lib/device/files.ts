@@ -16,8 +16,8 @@ export const files: Files = {
   async shareText(message) {
     await Share.share({ message });
   },
-  clear() {
-    for (const entry of Paths.cache.list()) entry.delete();
-    return Promise.resolve();
+  async clear() {
+    // The system keeps folders of its own here, and refuses to have some of them deleted.
+    await Promise.allSettled(Paths.cache.list().map(async (entry) => entry.delete()));
   },
 };

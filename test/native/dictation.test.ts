@@ -12,6 +12,8 @@ const hears = (...events) =>
 beforeEach(() => {
   Object.assign(recognition, {
     isRecognitionAvailable: () => true,
+    getAudioSessionCategoryAndOptionsIOS: () => ({ category: 'playback' }),
+    setCategoryIOS: jest.fn(),
     requestPermissionsAsync: async () => ({ granted: true }),
     addListener(name, listener) {
       listeners.set(name, listener);
@@ -37,6 +39,7 @@ test("finished phrases are handed over, in the user's language", async () => {
   expect(phrases).toEqual(['Was ist offen?']);
   expect(recognition.start).toHaveBeenCalledWith(expect.objectContaining({ lang: 'de-DE' }));
   expect(listeners.size).toBe(0);
+  expect(recognition.setCategoryIOS).toHaveBeenCalledWith({ category: 'playback' });
 });
 
 test('silence ends quietly, and a failure is reported', async () => {

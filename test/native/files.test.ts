@@ -1,4 +1,5 @@
 import { expect, jest, test } from '@jest/globals';
+import { Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { media } from '@/dev/phone/media-store';
@@ -14,6 +15,19 @@ test('a shared file can be read back until the copies are cleared', async () => 
   expect(await files.readBase64(uri)).toBe(Buffer.from('FN:Zoë').toString('base64'));
   await files.clear();
   await expect(files.read(uri)).rejects.toThrow();
+});
+
+test('a folder that the system keeps does not stop the clearing', async () => {
+  const copy = { delete: jest.fn() };
+  const refuse = () => {
+    throw new Error('Operation not permitted');
+  };
+  const cache = jest
+    .spyOn(Paths, 'cache', 'get')
+    .mockReturnValue({ list: () => [{ delete: refuse }, copy] });
+  await files.clear();
+  cache.mockRestore();
+  expect(copy.delete).toHaveBeenCalled();
 });
 
 test('the local MediaStore keeps a file until it is removed', async () => {
