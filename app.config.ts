@@ -59,14 +59,13 @@ const withWidgetTitles: ConfigPlugin = (config) =>
     };
   });
 
-/** AsyncStorage stops at 6 MB on Android unless it is told otherwise. */
-const withRoomForRecords: ConfigPlugin = (config) =>
+export const withGradleProperty: ConfigPlugin<[string, string]> = (config, [name, value]) =>
   withGradleProperties(config, (gradle) => ({
     ...gradle,
     modResults: AndroidConfig.BuildProperties.updateAndroidBuildProperty(
       gradle.modResults,
-      'AsyncStorage_db_size_in_MB',
-      '200',
+      name,
+      value,
     ),
   }));
 
@@ -106,11 +105,12 @@ const config: ExpoConfig = {
     blockedPermissions: [
       'SYSTEM_ALERT_WINDOW',
       'READ_EXTERNAL_STORAGE',
+      'READ_MEDIA_IMAGES',
       'WRITE_EXTERNAL_STORAGE',
     ].map((name) => `android.permission.${name}`),
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-asset',
     'expo-font',
     'expo-background-task',
@@ -156,4 +156,5 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withRoomForRecords(withWidgetTitles(config));
+// AsyncStorage stops at 6 MB on Android unless it is told otherwise.
+export default withGradleProperty(withWidgetTitles(config), ['AsyncStorage_db_size_in_MB', '200']);

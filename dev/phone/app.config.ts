@@ -1,5 +1,16 @@
 import 'tsx/cjs';
 
-import config from '../../app.config';
+import path from 'node:path';
+import { pathToFileURL } from 'node:url';
 
-export default { ...config, name: 'Dayward Dev' };
+import config, { withGradleProperty } from '../../app.config';
+
+const notifee = path.dirname(require.resolve('@notifee/react-native/package.json'));
+
+/** Expo's Gradle run looks for notifee's core before notifee has said where it lies. */
+const repositories = [{ url: pathToFileURL(path.join(notifee, 'android/libs')).href }];
+
+export default withGradleProperty({ ...config, name: 'Dayward Dev' }, [
+  'android.extraMavenRepos',
+  JSON.stringify(repositories),
+]);
