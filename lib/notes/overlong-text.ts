@@ -3,6 +3,13 @@ import type { Disk } from '../records/disk';
 /** Under 1 MB a row even at three bytes a character. */
 const ROW = /[^]{1,200000}/g;
 
+const FOLDER = 'overlong';
+
+export async function overlongNoteIds(disk: Disk): Promise<string[]> {
+  const rows = await disk.names(FOLDER);
+  return [...new Set(rows.flatMap((row) => row.split('/')[1] ?? []))];
+}
+
 /** A note's text that is too long to sync, kept on this device until the user shortens it. */
 export class OverlongText {
   private readonly folder: string;
@@ -12,7 +19,7 @@ export class OverlongText {
     private readonly disk: Disk,
     noteId: string,
   ) {
-    this.folder = `overlong/${noteId}`;
+    this.folder = `${FOLDER}/${noteId}`;
   }
 
   async read(): Promise<string | null> {

@@ -42,4 +42,8 @@ export const settings: typeof english = {
     '{{count}} Änderung ist nicht synchronisiert und geht verloren. Gehen Sie zuerst online, um sie zu behalten.',
   unsynced_other:
     '{{count}} Änderungen sind nicht synchronisiert und gehen verloren. Gehen Sie zuerst online, um sie zu behalten.',
+  overlong_one:
+    '{{count}} Notiz ist zu lang zum Synchronisieren, ihr neuester Text geht verloren. Kürzen oder teilen Sie sie zuerst.',
+  overlong_other:
+    '{{count}} Notizen sind zu lang zum Synchronisieren, ihr neuester Text geht verloren. Kürzen oder teilen Sie sie zuerst.',
 };

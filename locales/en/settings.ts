@@ -38,4 +38,8 @@ export const settings = {
   signOutMessage: 'Everything is synced. The copy on this device will be erased.',
   unsynced_one: '{{count}} edit has not synced and will be lost. Go online first to keep it.',
   unsynced_other: '{{count}} edits have not synced and will be lost. Go online first to keep them.',
+  overlong_one:
+    '{{count}} note is too long to sync, and its latest text will be lost. Shorten or share it first.',
+  overlong_other:
+    '{{count}} notes are too long to sync, and their latest text will be lost. Shorten or share them first.',
 };

@@ -42,4 +42,8 @@ export const settings: typeof english = {
     '{{count}} modification non synchronisée sera perdue. Reconnectez-vous d’abord pour la garder.',
   unsynced_other:
     '{{count}} modifications non synchronisées seront perdues. Reconnectez-vous d’abord pour les garder.',
+  overlong_one:
+    '{{count}} note est trop longue pour être synchronisée et son dernier texte sera perdu. Raccourcissez-la ou partagez-la d’abord.',
+  overlong_other:
+    '{{count}} notes sont trop longues pour être synchronisées et leur dernier texte sera perdu. Raccourcissez-les ou partagez-les d’abord.',
 };
