@@ -12,7 +12,7 @@ import type { Services } from '@/lib/services';
 import { hideToast } from '@/lib/toast';
 import { Providers } from '@/screens/shell/Providers';
 
-const routes = require.context('./app');
+import { routes } from './routes';
 
 /** Every entry point ends here, with the services of its platform. */
 export function start(services: Services): void {

@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import type { CollectionName } from '@/constants/collections';
-import { sourceHref } from '@/lib/links';
+import { openRecord } from '@/lib/navigation';
 import type { SourceRef } from '@/types/common';
 
 import { Chip } from './Chip';
@@ -32,10 +31,6 @@ export const sourceIcons: Record<CollectionName, IconName> = {
 /** Opens the record that a statement rests on. */
 export function SourceChip({ source, label }: { source: SourceRef; label: string }): ReactElement {
   return (
-    <Chip
-      icon={sourceIcons[source.collection]}
-      label={label}
-      onPress={() => router.push(sourceHref(source))}
-    />
+    <Chip icon={sourceIcons[source.collection]} label={label} onPress={() => openRecord(source)} />
   );
 }

@@ -29,13 +29,5 @@ export const helpScreens = {
   deletion: '/settings',
 } as const;
 
-export const tabScreens: readonly string[] = [
-  helpScreens.atlas,
-  helpScreens.keeper,
-  helpScreens.drafts,
-  helpScreens.arbiter,
-  helpScreens.feeds,
-];
-
 export type HelpPage = keyof typeof helpScreens;
 export const helpPages = Object.keys(helpScreens) as HelpPage[];

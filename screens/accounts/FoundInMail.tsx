@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { LinkRow, RowGroup } from '@/components/ListRows';
 import { useTable } from '@/hooks/use-records';
 import { useText } from '@/hooks/use-text';
+import { openScreen } from '@/lib/navigation';
 
 import { useOpenProposals } from '../arbiter/use-open-proposals';
 
@@ -34,7 +34,7 @@ export function FoundInMail(): ReactElement | null {
           key={key}
           icon={icon}
           title={t(`accounts.found.${key}`, { count })}
-          onPress={() => router.navigate(href)}
+          onPress={() => openScreen(href)}
         />
       ))}
     </RowGroup>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 
 import { TouchableCard } from '@/components/Card';
@@ -9,7 +8,7 @@ import { useNow } from '@/hooks/use-now';
 import { useFormat } from '@/hooks/use-profile';
 import { useRecordLayer } from '@/hooks/use-records';
 import { useText } from '@/hooks/use-text';
-import { sourceHref } from '@/lib/links';
+import { openRecord } from '@/lib/navigation';
 import type { Alert } from '@/types/alert';
 
 import { kindIcons } from './kind-icons';
@@ -23,7 +22,7 @@ export const AlertRow = memo(function AlertRow({ alert }: { alert: Alert }): Rea
 
   function open(): void {
     records.update('alerts', id, { read: true });
-    router.push(sourceHref(subject));
+    openRecord(subject);
   }
 
   return (

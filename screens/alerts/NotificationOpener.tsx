@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { useRecordLayer } from '@/hooks/use-records';
 import { sourceHref } from '@/lib/links';
+import { openScreen } from '@/lib/navigation';
 import { notificationStore } from '@/lib/notifications/state';
 
 /** Opens what a tapped notification is about, and marks its alerts as read. */
@@ -14,7 +14,7 @@ export function NotificationOpener(): null {
     if (!toOpen) return;
     notificationStore.setState({ toOpen: null });
     const href = sourceHref(toOpen);
-    router.navigate(href);
+    openScreen(href);
     void records.load('alerts').then(() => {
       for (const { id, subject } of records.all('alerts'))
         if (sourceHref(subject) === href) records.update('alerts', id, { read: true });

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -12,7 +11,7 @@ import { Touchable } from '@/components/Touchable';
 import { useIsUnsent } from '@/hooks/use-records';
 import { useOnline } from '@/hooks/use-runtime';
 import { useText } from '@/hooks/use-text';
-import { sourceHref } from '@/lib/links';
+import { openRecord } from '@/lib/navigation';
 import type { Contact } from '@/types/contact';
 
 import { useContactActions } from './use-contact-actions';
@@ -34,7 +33,7 @@ export const ContactRow = memo(function ContactRow({
     <Card style={styles.card}>
       <Touchable
         label={`${name}, ${score}, ${detail}`}
-        onPress={() => router.push(sourceHref({ collection: 'contacts', id }))}
+        onPress={() => openRecord({ collection: 'contacts', id })}
         style={styles.person}
       >
         <Avatar name={name} />

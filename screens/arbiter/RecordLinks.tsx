@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
@@ -6,6 +5,7 @@ import type { IconName } from '@/components/Icon';
 import { LinkRow, RowGroup } from '@/components/ListRows';
 import { useText } from '@/hooks/use-text';
 import { sourceHref } from '@/lib/links';
+import { openRecord } from '@/lib/navigation';
 import type { SourceRef } from '@/types/common';
 
 const FIRST_SHOWN = 5;
@@ -37,7 +37,7 @@ export function RecordLinks({
           icon={icon}
           title={title}
           detail={detail}
-          onPress={() => router.push(sourceHref(source))}
+          onPress={() => openRecord(source)}
         />
       ))}
       {links.length > shown && (

@@ -8,9 +8,8 @@ import { Touchable } from '@/components/Touchable';
 import { useNow } from '@/hooks/use-now';
 import { useFormat } from '@/hooks/use-profile';
 import { useText } from '@/hooks/use-text';
+import { openRecord } from '@/lib/navigation';
 import type { SignalItem } from '@/types/signal';
-
-import { openSignal } from './open-signal';
 
 interface StoryRowProps {
   lead: SignalItem;
@@ -26,7 +25,7 @@ export const StoryRow = memo(function StoryRow({ lead, sourceCount }: StoryRowPr
   return (
     <Touchable
       label={isHigh ? t('atlas.highPriorityItem', { name }) : name}
-      onPress={() => openSignal(lead.id)}
+      onPress={() => openRecord({ collection: 'signals', id: lead.id })}
       style={styles.row}
     >
       <Text weight="semibold" numberOfLines={2}>

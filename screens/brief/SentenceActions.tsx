@@ -12,7 +12,7 @@ import { useNow } from '@/hooks/use-now';
 import { usePrepareDraft } from '@/hooks/use-prepare-draft';
 import { useRecord, useTable } from '@/hooks/use-records';
 import { useText } from '@/hooks/use-text';
-import { sourceHref } from '@/lib/links';
+import { openRecord } from '@/lib/navigation';
 import type { SourceRef } from '@/types/common';
 import { collections } from '@/types/records';
 
@@ -22,10 +22,6 @@ interface Sources {
   subject: SourceRef;
   /** The news item that a sentence about a contact or a scenario rests on. */
   story?: SourceRef;
-}
-
-function open(source: SourceRef): void {
-  router.navigate(sourceHref(source));
 }
 
 /** What has become of a sentence's record, and, while offered, what can be done about it. */
@@ -76,13 +72,13 @@ function Offers({ subject, story, standing }: Sources & { standing: Standing }):
     draftId && MAKE_A_DRAFT.includes(deed)
       ? {
           label: t('brief.action.review'),
-          onPress: () => open({ collection: 'drafts', id: draftId }),
+          onPress: () => openRecord({ collection: 'drafts', id: draftId }),
         }
       : { label: t(`brief.action.${deed}`), onPress: () => doings[deed](subject.id) },
   );
   const hasMainAction = offers.length > 0 || !standing.outcome;
-  offers.push({ label: t(`brief.action.${standing.opening}`), onPress: () => open(subject) });
-  if (story) offers.push({ label: t('brief.action.openStory'), onPress: () => open(story) });
+  offers.push({ label: t(`brief.action.${standing.opening}`), onPress: () => openRecord(subject) });
+  if (story) offers.push({ label: t('brief.action.openStory'), onPress: () => openRecord(story) });
   return (
     <>
       {offers.map((offer, index) => (

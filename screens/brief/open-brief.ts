@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 
 import { sourceHref } from '@/lib/links';
+import { openRecord } from '@/lib/navigation';
 
 export function openBrief(id: string): void {
-  router.push(sourceHref({ collection: 'briefs', id }));
+  openRecord({ collection: 'briefs', id });
 }
 
 /** From the list, back to the player beneath it. */

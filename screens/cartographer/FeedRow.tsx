@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -9,7 +8,7 @@ import { Column } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useText } from '@/hooks/use-text';
-import { sourceHref } from '@/lib/links';
+import { openRecord } from '@/lib/navigation';
 import type { Feed } from '@/types/feed';
 
 import { useEditFeed, useFeedStatus } from './use-feeds';
@@ -24,7 +23,7 @@ export const FeedRow = memo(function FeedRow({ feed }: { feed: Feed }) {
     <Card style={styles.row}>
       <Touchable
         label={`${title}, ${filter}, ${status.text}`}
-        onPress={() => router.push(sourceHref({ collection: 'feeds', id }))}
+        onPress={() => openRecord({ collection: 'feeds', id })}
         style={[styles.row, styles.main]}
       >
         <IconTile icon={feed.url ? 'rss' : 'globe'} tone={paused ? 'muted' : 'gold'} />

@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -13,7 +12,7 @@ import { useFormat } from '@/hooks/use-profile';
 import { useOnline, useTrpc } from '@/hooks/use-runtime';
 import { useText } from '@/hooks/use-text';
 import { confirmByTouch } from '@/lib/haptics';
-import { sourceHref } from '@/lib/links';
+import { openRecord } from '@/lib/navigation';
 import type { ChatAction } from '@/types/chat-action';
 
 import { describeProposal } from './describe-proposal';
@@ -56,7 +55,7 @@ export function ActionCard({ messageId, index, action }: ActionCardProps): React
           <Chip
             emphasis
             label={t(result.collection === 'drafts' ? 'chat.action.review' : 'chat.action.open')}
-            onPress={() => router.push(sourceHref(result))}
+            onPress={() => openRecord(result)}
           />
         </Row>
       )}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
@@ -7,12 +6,13 @@ import { ChipRow, Column, Row } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
 import { SourceChip } from '@/components/SourceChip';
 import { Text } from '@/components/Text';
-import { helpScreens, tabScreens, type HelpPage } from '@/constants/help-pages';
+import { helpScreens, type HelpPage } from '@/constants/help-pages';
 import { colors } from '@/constants/theme';
 import { replyStatus } from '@/domain/chat/replies';
 import { useNow } from '@/hooks/use-now';
 import { useOnline } from '@/hooks/use-runtime';
 import { useText } from '@/hooks/use-text';
+import { openScreen } from '@/lib/navigation';
 import type { TextKey } from '@/locales';
 import type { ChatMessage } from '@/types/chat-message';
 
@@ -98,7 +98,7 @@ function HelpChip({ page }: { page: HelpPage }): ReactElement | null {
       emphasis
       icon="arrow-up-right"
       label={t(`help.${page}.title`)}
-      onPress={() => (tabScreens.includes(screen) ? router.dismissTo(screen) : router.push(screen))}
+      onPress={() => openScreen(screen)}
     />
   );
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -14,7 +13,7 @@ import { useNow } from '@/hooks/use-now';
 import { usePrepareDraft } from '@/hooks/use-prepare-draft';
 import { useFormat } from '@/hooks/use-profile';
 import { useText } from '@/hooks/use-text';
-import { sourceHref } from '@/lib/links';
+import { openRecord } from '@/lib/navigation';
 import type { Message } from '@/types/message';
 
 import { shownReason, StateReason } from './StateReason';
@@ -57,7 +56,7 @@ export const MessageRow = memo(function MessageRow({
     <Card>
       <Touchable
         label={`${sender}, ${subject}, ${when}`}
-        onPress={() => router.push(sourceHref({ collection: 'messages', id: message.id }))}
+        onPress={() => openRecord({ collection: 'messages', id: message.id })}
         style={styles.summary}
       >
         <Avatar name={sender} />

@@ -18,6 +18,7 @@ import { useNow } from '@/hooks/use-now';
 import { useFormat } from '@/hooks/use-profile';
 import { useIsReady, useRecord, useRecords, useTable } from '@/hooks/use-records';
 import { useText } from '@/hooks/use-text';
+import { openRecord } from '@/lib/navigation';
 import type { Debrief } from '@/types/debrief';
 import type { Meeting } from '@/types/meeting';
 
@@ -33,7 +34,7 @@ const DebriefRow = memo(function DebriefRow({ debrief }: { debrief: Debrief }): 
   return (
     <TouchableCard
       label={`${title}, ${day}, ${opening}`}
-      onPress={() => router.push(`/debrief/${debrief.id}`)}
+      onPress={() => openRecord({ collection: 'debriefs', id: debrief.id })}
     >
       <Row>
         <Column grow>

@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
@@ -16,8 +15,7 @@ import { Text } from '@/components/Text';
 import { useRecord } from '@/hooks/use-records';
 import { useTrpc } from '@/hooks/use-runtime';
 import { useText } from '@/hooks/use-text';
-import { sourceHref } from '@/lib/links';
-import { goBack } from '@/lib/navigation';
+import { goBack, openRecord } from '@/lib/navigation';
 import type { Debrief } from '@/types/debrief';
 
 import { MeetingHeading } from '../meetings/MeetingHeading';
@@ -54,7 +52,7 @@ export function SavedStep({ debrief }: { debrief: Debrief }): ReactElement {
               icon={sourceIcons[source.collection]}
               title={text}
               detail={sourceName(source, t)}
-              onPress={() => router.push(sourceHref(source))}
+              onPress={() => openRecord(source)}
             />
           ))}
         </RowGroup>

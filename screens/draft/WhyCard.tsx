@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -9,7 +8,7 @@ import { SectionLabel } from '@/components/SectionLabel';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/hooks/use-profile';
 import { useText } from '@/hooks/use-text';
-import { sourceHref } from '@/lib/links';
+import { openRecord } from '@/lib/navigation';
 import type { Draft } from '@/types/draft';
 
 const dateMeanings = {
@@ -48,7 +47,7 @@ export function WhyCard({ draft }: { draft: Draft }): ReactElement {
       highlighted
       role="link"
       label={`${t('drafts.why.title')}: ${text}`}
-      onPress={() => router.push(sourceHref(source))}
+      onPress={() => openRecord(source)}
       style={styles.card}
     >
       {content}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -10,7 +9,7 @@ import { isOpen } from '@/domain/commitments';
 import type { CommitmentActions } from '@/hooks/use-commitment-actions';
 import { useIsUnsent, useTable } from '@/hooks/use-records';
 import { useText } from '@/hooks/use-text';
-import { sourceHref } from '@/lib/links';
+import { openRecord } from '@/lib/navigation';
 import type { Commitment } from '@/types/commitment';
 
 import { PersonRow } from './PersonRow';
@@ -81,7 +80,7 @@ export const CommitmentRow = memo(function CommitmentRow({
         name={personName}
         details={useCommitmentDetails(commitment)}
         isUnsent={useIsUnsent('commitments', id)}
-        onPress={() => !isSwiped && router.push(sourceHref({ collection: 'commitments', id }))}
+        onPress={() => !isSwiped && openRecord({ collection: 'commitments', id })}
         accessibilityActions={offered.map(({ name, label }) => ({ name, label: t(label) }))}
         onAccessibilityAction={({ nativeEvent }) =>
           run(nativeEvent.actionName as (typeof offered)[number]['name'])

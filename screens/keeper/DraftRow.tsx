@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 
 import type { Tone } from '@/constants/theme';
@@ -7,7 +6,7 @@ import { useNow } from '@/hooks/use-now';
 import { useFormat } from '@/hooks/use-profile';
 import { useIsUnsent } from '@/hooks/use-records';
 import { useText } from '@/hooks/use-text';
-import { sourceHref } from '@/lib/links';
+import { openRecord } from '@/lib/navigation';
 import type { Draft } from '@/types/draft';
 
 import { PersonRow } from './PersonRow';
@@ -32,7 +31,7 @@ export const DraftRow = memo(function DraftRow({ draft }: { draft: Draft }): Rea
         { text: format.ago(draft.decidedAt ?? draft.createdAt, now) },
       ]}
       isUnsent={useIsUnsent('drafts', id)}
-      onPress={() => router.push(sourceHref({ collection: 'drafts', id }))}
+      onPress={() => openRecord({ collection: 'drafts', id })}
     />
   );
 });

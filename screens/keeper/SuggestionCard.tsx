@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -13,7 +12,7 @@ import type { CommitmentActions } from '@/hooks/use-commitment-actions';
 import { useNow } from '@/hooks/use-now';
 import { useFormat } from '@/hooks/use-profile';
 import { useText } from '@/hooks/use-text';
-import { sourceHref } from '@/lib/links';
+import { openRecord } from '@/lib/navigation';
 import type { Suggestion } from '@/types/suggestion';
 
 interface SuggestionCardProps {
@@ -35,7 +34,7 @@ export const SuggestionCard = memo(function SuggestionCard({
       <Touchable
         role="link"
         label={`${quoted} ${t('keeper.suggestion.openMail')}`}
-        onPress={() => router.push(sourceHref({ collection: 'messages', id: messageId }))}
+        onPress={() => openRecord({ collection: 'messages', id: messageId })}
         style={styles.quote}
       >
         <Text numberOfLines={5}>{quoted}</Text>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Avatar } from '@/components/Avatar';
@@ -9,6 +8,7 @@ import { Touchable } from '@/components/Touchable';
 import { useNow } from '@/hooks/use-now';
 import { useFormat } from '@/hooks/use-profile';
 import { useText } from '@/hooks/use-text';
+import { openRecord } from '@/lib/navigation';
 import type { Contact } from '@/types/contact';
 import type { Meeting } from '@/types/meeting';
 
@@ -48,7 +48,7 @@ export function Attendees({ meeting }: { meeting: Meeting }): ReactElement {
           key={contact.id}
           role="link"
           label={`${contact.name}, ${detailOf(contact)}`}
-          onPress={() => router.push(`/contact/${contact.id}`)}
+          onPress={() => openRecord({ collection: 'contacts', id: contact.id })}
         >
           <Person name={contact.name} detail={detailOf(contact)} />
         </Touchable>

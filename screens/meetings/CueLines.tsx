@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -13,7 +12,7 @@ import { useNow } from '@/hooks/use-now';
 import { useFormat } from '@/hooks/use-profile';
 import { useTable } from '@/hooks/use-records';
 import { useText } from '@/hooks/use-text';
-import { sourceHref } from '@/lib/links';
+import { openRecord } from '@/lib/navigation';
 import { cueSections, type CueLine } from '@/types/cue-card';
 
 import { sourceName } from './source-name';
@@ -33,7 +32,7 @@ function Line({ line: { section, text, source, at } }: { line: CueLine }): React
     <Touchable
       role="link"
       label={`${text}, ${origin}`}
-      onPress={() => router.push(sourceHref(source))}
+      onPress={() => openRecord(source)}
       style={styles.line}
     >
       <Text size={section === 'points' ? 'reading' : 'body'}>{text}</Text>

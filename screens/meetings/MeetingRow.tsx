@@ -13,6 +13,7 @@ import { wantsDebrief } from '@/domain/meetings';
 import { useNow } from '@/hooks/use-now';
 import { useRecordLayer } from '@/hooks/use-records';
 import { useText } from '@/hooks/use-text';
+import { openRecord } from '@/lib/navigation';
 import type { Meeting } from '@/types/meeting';
 
 import { useMeetingWords } from './use-meeting-words';
@@ -37,7 +38,10 @@ export const MeetingRow = memo(function MeetingRow({
     .join(' · ');
   return (
     <Card highlighted={isUnderWay}>
-      <Touchable label={`${title}, ${when}`} onPress={() => router.push(`/meeting/${meeting.id}`)}>
+      <Touchable
+        label={`${title}, ${when}`}
+        onPress={() => openRecord({ collection: 'meetings', id: meeting.id })}
+      >
         <Row style={styles.summary}>
           <IconTile icon={names ? 'users' : 'calendar'} />
           <Column grow>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { memo, useMemo, type ReactElement } from 'react';
 
 import { TouchableCard } from '@/components/Card';
@@ -11,7 +10,7 @@ import { useNow } from '@/hooks/use-now';
 import { useFormat } from '@/hooks/use-profile';
 import { useIsUnsent } from '@/hooks/use-records';
 import { useText } from '@/hooks/use-text';
-import { sourceHref } from '@/lib/links';
+import { openRecord } from '@/lib/navigation';
 import type { Note } from '@/types/note';
 
 const PREVIEWED_CHARACTERS = 2_000;
@@ -30,7 +29,7 @@ export const NoteRow = memo(function NoteRow({ note }: { note: Note }): ReactEle
   return (
     <TouchableCard
       label={`${title}, ${status}`}
-      onPress={() => router.push(sourceHref({ collection: 'notes', id: note.id }))}
+      onPress={() => openRecord({ collection: 'notes', id: note.id })}
     >
       <Column gap="xs">
         <Text size="reading" weight="semibold" numberOfLines={1}>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -10,7 +9,7 @@ import { Touchable } from '@/components/Touchable';
 import { space } from '@/constants/theme';
 import { groupBy } from '@/domain/lists';
 import { useRecord } from '@/hooks/use-records';
-import { sourceHref } from '@/lib/links';
+import { openRecord } from '@/lib/navigation';
 import { openLink } from '@/lib/open-link';
 import type { Headline } from '@/types/scenario';
 
@@ -37,7 +36,7 @@ function HeadlineRow({ signalId, title, link }: Headline): ReactElement {
   if (!isKept && !link) return <Text tone="muted">{title}</Text>;
 
   function open(): void {
-    if (isKept) router.push(sourceHref({ collection: 'signals', id: signalId }));
+    if (isKept) openRecord({ collection: 'signals', id: signalId });
     else if (link) void openLink(link);
   }
 

@@ -14,7 +14,7 @@ import { useNow } from '@/hooks/use-now';
 import { useFormat } from '@/hooks/use-profile';
 import { useIsReady, useRecords } from '@/hooks/use-records';
 import { useText } from '@/hooks/use-text';
-import { sourceHref } from '@/lib/links';
+import { openRecord } from '@/lib/navigation';
 import type { Scenario } from '@/types/scenario';
 
 function openForm(): void {
@@ -75,7 +75,7 @@ const ScenarioRow = memo(function ScenarioRow({ scenario }: { scenario: Scenario
     <TouchableCard
       label={`${scenario.premise}, ${details}`}
       highlighted={found > 0}
-      onPress={() => router.push(sourceHref({ collection: 'scenarios', id: scenario.id }))}
+      onPress={() => openRecord({ collection: 'scenarios', id: scenario.id })}
     >
       <Column>
         <Text weight="semibold" numberOfLines={3}>

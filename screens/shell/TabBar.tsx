@@ -6,20 +6,13 @@ import { useStore } from 'zustand';
 import { Icon } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
 import { Touchable } from '@/components/Touchable';
+import { tabs } from '@/constants/tabs';
 import { colors, radius, size, space } from '@/constants/theme';
 import { useRecordLayer } from '@/hooks/use-records';
 import { setTabBarHeight } from '@/hooks/use-tab-bar-space';
 import { useText } from '@/hooks/use-text';
 
 import { MiniPlayer } from '../brief/MiniPlayer';
-
-export const tabs = [
-  { name: 'index', icon: 'globe' },
-  { name: 'keeper', icon: 'check-square' },
-  { name: 'arbiter', icon: 'users' },
-  { name: 'cartographer', icon: 'compass' },
-  { name: 'tools', icon: 'grid' },
-] as const;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const t = useText();

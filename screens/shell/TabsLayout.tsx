@@ -1,7 +1,9 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 
-import { TabBar, tabs } from './TabBar';
+import { tabs } from '@/constants/tabs';
+
+import { TabBar } from './TabBar';
 
 export function TabsLayout(): ReactElement {
   return (

@@ -1,5 +1,5 @@
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
 import { z } from 'zod';
 
 import { Button } from '@/components/Button';
@@ -19,7 +19,11 @@ export function LinkScreen(): ReactElement {
   const link = linkSchema.safeParse(useLocalSearchParams()).data;
   const account = useSession((session) => session.account);
   const [isProved, setIsProved] = useState(false);
-  if (isProved && account) return <Redirect href="/" />;
+
+  // The link may have opened over the running app, which a redirect would start a second time.
+  useEffect(() => {
+    if (isProved && account) router.dismissTo('/');
+  }, [isProved, account]);
 
   const signedInAs = account?.records.profile?.email ?? link?.email;
   return (
@@ -42,7 +46,7 @@ export function LinkScreen(): ReactElement {
       <Button
         kind="quiet"
         label={t('common.cancel')}
-        onPress={() => router.replace(account ? '/' : '/sign-in')}
+        onPress={() => router.dismissTo(account ? '/' : '/sign-in')}
       />
     </BrandPage>
   );

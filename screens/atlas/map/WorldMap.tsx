@@ -6,8 +6,8 @@ import { IconButton } from '@/components/IconButton';
 import { colors, radius, space } from '@/constants/theme';
 import type { AtlasContent, Focus } from '@/domain/signals/atlas';
 import { useText } from '@/hooks/use-text';
+import { openRecord } from '@/lib/navigation';
 
-import { openSignal } from '../open-signal';
 import {
   isSameCamera,
   fittedTo,
@@ -71,7 +71,8 @@ export const WorldMap = memo(function WorldMap(props: WorldMapProps) {
   const open = useCallback(
     ({ pins }: Cluster) => {
       if (isDragged.get()) return;
-      if (pins.length === 1 && pins[0]) return openSignal(pins[0].lead.id);
+      if (pins.length === 1 && pins[0])
+        return openRecord({ collection: 'signals', id: pins[0].lead.id });
       onFocus({ kind: 'cluster', storyIds: new Set(pins.map(({ id }) => id)) });
       const places = pins.map(({ lng, lat }) => project(lng, lat));
       glideTo(fittedTo(places, view, MAX_ZOOM));

@@ -1,0 +1,2 @@
+/** Every file in app/, as the bundler lists them. */
+export const routes = require.context('./app');
