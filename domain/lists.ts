@@ -4,6 +4,22 @@ export function chunk<Item>(items: readonly Item[], size: number): Item[][] {
   );
 }
 
+/** Splits into runs whose JSON stays within `characters`. A larger item is a run of its own. */
+export function chunkByLength<Item>(items: readonly Item[], characters: number): Item[][] {
+  const runs: Item[][] = [];
+  let room = 0;
+  for (const item of items) {
+    const { length } = JSON.stringify(item);
+    if (length > room) {
+      runs.push([]);
+      room = characters;
+    }
+    runs.at(-1)?.push(item);
+    room -= length;
+  }
+  return runs;
+}
+
 /** `Map.groupBy`, which neither Hermes nor Node 20 has. */
 export function groupBy<Item, Key>(
   items: Iterable<Item>,

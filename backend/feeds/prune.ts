@@ -43,5 +43,5 @@ export async function purgeFeed(user: UserScope, feedId: string): Promise<void> 
     user.privateCollection(SOURCES).where('feedId', '==', feedId).select().get(),
   ]);
   await removeSignals(user, signals.docs);
-  await user.writeEach(sources.docs, ({ firestore }, { ref }) => firestore.delete(ref));
+  await user.deletePrivate(sources.docs);
 }

@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 
 import type { CollectionName } from '@/constants/collections';
 import { AppError } from '@/domain/app-error';
-import { chunk } from '@/domain/lists';
+import { chunk, chunkByLength } from '@/domain/lists';
 import { localDateOf } from '@/domain/local-time';
 import { translatorFor, type Translate } from '@/locales';
 import type { NewRecord, RecordPatch } from '@/types/records';
@@ -14,6 +14,8 @@ import { recordOf, RecordReader } from './read';
 import { RecordTransaction } from './transaction';
 
 const WRITES_PER_BATCH = 400;
+/** Well inside a commit's 10 MiB, even at three bytes a character. */
+const CHARACTERS_PER_BATCH = 1_000_000;
 const BATCHES_AT_ONCE = 4;
 
 export function deletionMarker(server: Server, uid: string): DocumentReference {
@@ -61,14 +63,23 @@ export class UserScope extends RecordReader {
     });
   }
 
+  /** Private documents need no tombstones, since no device has them. */
+  deletePrivate(documents: readonly { ref: DocumentReference }[]): Promise<void> {
+    const paths = documents.map(({ ref }) => ref.path);
+    return this.writeEach(paths, ({ firestore }, path) => firestore.delete(this.db.doc(path)));
+  }
+
   /** Writes for any number of items, in concurrent batches that are each atomic. */
   async writeEach<Item>(
     items: readonly Item[],
     write: (transaction: RecordTransaction, item: Item) => void,
   ): Promise<void> {
     const limit = pLimit(BATCHES_AT_ONCE);
+    const batches = chunk(items, WRITES_PER_BATCH).flatMap((batch) =>
+      chunkByLength(batch, CHARACTERS_PER_BATCH),
+    );
     await Promise.all(
-      chunk(items, WRITES_PER_BATCH).map((batch) =>
+      batches.map((batch) =>
         limit(() =>
           this.transact((transaction) => batch.forEach((item) => write(transaction, item))),
         ),

@@ -101,7 +101,7 @@ export async function removeEarlierPages(
   if (user.server.now() - writtenAt < HOUR) return;
   const earlier = user.privateCollection(PAGES).where('generation', '<', generation);
   const { docs } = await earlier.select().get();
-  await user.writeEach(docs, ({ firestore }, { ref }) => firestore.delete(ref));
+  await user.deletePrivate(docs);
 }
 
 function paginate(rows: TermRow[]): [TermRow, ...TermRow[]][] {

@@ -1,3 +1,4 @@
+import { chunkByLength } from '@/domain/lists';
 import type { AnyRecord } from '@/types/records';
 
 import type { Disk } from './disk';
@@ -78,23 +79,9 @@ function repack(before: AnyRecord[][], records: ReadonlyMap<string, AnyRecord>):
   if (hasGrown && kept.length > 0) kept[kept.length - 1] = null;
 
   const placed = new Set(kept.flat());
-  const refilled = fillPages([...records.values()].filter((record) => !placed.has(record)));
+  const unplaced = [...records.values()].filter((record) => !placed.has(record));
+  const refilled = chunkByLength(unplaced, PAGE_CHARACTERS);
   return [...kept.map((page) => page ?? refilled.shift() ?? []), ...refilled];
-}
-
-function fillPages(records: AnyRecord[]): AnyRecord[][] {
-  const pages: AnyRecord[][] = [];
-  let room = 0;
-  for (const record of records) {
-    const characters = JSON.stringify(record).length;
-    if (characters > room) {
-      pages.push([]);
-      room = PAGE_CHARACTERS;
-    }
-    pages.at(-1)?.push(record);
-    room -= characters;
-  }
-  return pages;
 }
 
 function isPage(row: unknown): row is AnyRecord[] {
