@@ -29,6 +29,10 @@ export async function createSampleAccount(server: Server, ports: Ports): Promise
     timezone,
     tourDone: true,
   });
+  await addSampleData(user, ports);
+}
+
+export async function addSampleData(user: UserScope, ports: Ports): Promise<void> {
   const steps = await loadFolder<SampleStep>(path.join(__dirname, 'steps'));
   for (const { addSample } of steps.values()) await addSample(user, ports);
 }
