@@ -4,8 +4,8 @@ import { chunk } from '@/domain/lists';
 import type { Contact } from '@/types/contact';
 
 import { inTurn } from '../in-turn';
+import { checkChanges } from '../records/changes';
 import type { UserScope } from '../records/user-scope';
-import { checkChanges } from './changes';
 import { raiseAlertsIn } from './raise';
 
 const CONTACTS_PER_TRANSACTION = 200;
@@ -13,7 +13,7 @@ const CONTACTS_PER_TRANSACTION = 200;
 /** Brings stored drift up to date, and alerts. It reads only contacts that were edited or are due. */
 export function checkDrift(user: UserScope): Promise<void> {
   return inTurn(`${user.uid}/drift`, async () => {
-    await checkChanges(user, 'contacts', (changed) => settle(user, changed));
+    await checkChanges(user, 'contacts', 'drift', (changed) => settle(user, changed));
     const now = user.server.now();
     await settle(user, await user.list('contacts', (all) => all.where('driftCheckAt', '<=', now)));
   });

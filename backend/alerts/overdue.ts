@@ -1,8 +1,8 @@
 import { overdueAlert, overdueAlertTime } from '@/domain/alerts/causes';
 import type { Commitment } from '@/types/commitment';
 
+import { checkChanges } from '../records/changes';
 import type { UserScope } from '../records/user-scope';
-import { checkChanges } from './changes';
 import { raiseAlerts } from './raise';
 
 /** Alerts on the user's own overdue promises. Returns when the next one runs out, or else `until`. */
@@ -16,9 +16,9 @@ export async function checkOverdue(user: UserScope, until: number): Promise<numb
         .map((commitment) => overdueAlert(commitment, now, user.t)),
     );
 
-  const stored = user.privateCollection('alertCursors').doc('dueDates');
+  const stored = user.privateCollection('cursors').doc('dueDates');
   const checkedUntil = (await stored.get()).get('checkedUntil') as number | undefined;
-  await checkChanges(user, 'commitments', raise);
+  await checkChanges(user, 'commitments', 'overdue', raise);
 
   const runningOut = await Promise.all(
     ['dueAt', 'snoozedUntil'].map((field) =>

@@ -12,7 +12,7 @@ export function recordOf<Name extends CollectionName>(
   return recordFromDocument(collection, snapshot.data()) as RecordOf<Name> | null;
 }
 
-function recordsOf<Name extends CollectionName>(
+export function recordsOf<Name extends CollectionName>(
   collection: Name,
   snapshots: DocumentSnapshot[],
 ): RecordOf<Name>[] {

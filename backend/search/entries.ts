@@ -8,10 +8,9 @@ import {
 } from '@/domain/search/sources';
 import { distinctTerms } from '@/domain/search/terms';
 
+import { readChanges } from '../records/changes';
 import { recordOf } from '../records/read';
 import type { UserScope } from '../records/user-scope';
-
-const RECORDS_PER_READ = 2_000;
 
 export interface Listing {
   collection: SearchedCollection;
@@ -33,19 +32,11 @@ export function keyOf({ collection, id }: Listing): string {
 export async function entriesSince(user: UserScope, cursor: Timestamp): Promise<Entry[]> {
   const entries: Entry[] = [];
   await Promise.all(
-    searchedCollections.map(async (collection) => {
-      const changed = user
-        .collection(collection)
-        .where('changedAt', '>', cursor)
-        .orderBy('changedAt')
-        .limit(RECORDS_PER_READ);
-      let last: QueryDocumentSnapshot | undefined;
-      do {
-        const { docs } = await (last ? changed.startAfter(last) : changed).get();
-        entries.push(...docs.map((document) => entryOf(collection, document)));
-        last = docs[RECORDS_PER_READ - 1];
-      } while (last);
-    }),
+    searchedCollections.map((collection) =>
+      readChanges(user.collection(collection), cursor.toMillis(), (changed) =>
+        entries.push(...changed.map((document) => entryOf(collection, document))),
+      ),
+    ),
   );
   return entries;
 }
