@@ -39,9 +39,9 @@ function tidy(text: string): string {
 }
 
 async function plainText(name: string, bytes: Buffer): Promise<string> {
-  const { decodeBuffer } = await import('encoding-sniffer');
+  const { decodeText } = await import('../decode-text');
   const { detect } = await import('chardet');
-  const text = tidy(decodeBuffer(bytes, { userEncoding: detect(bytes) ?? undefined }));
+  const text = tidy(decodeText(bytes, detect(bytes)));
   if (text.includes('\0')) throw new AppError('chat.attachment.unsupported', { name });
   if (!text) throw new AppError('chat.attachment.empty', { name });
   return text;

@@ -3,8 +3,9 @@ import { escapeUTF8 } from 'entities';
 import { AppError } from '@/domain/app-error';
 import type { ListedFeed } from '@/types/feed';
 
+import { decodeText } from '../decode-text';
 import { plainText } from './reader/plain-text';
-import { decodeText, findAll, parseXml } from './reader/xml';
+import { findAll, parseXml } from './reader/xml';
 
 /** Every feed of an OPML file, at any depth and in file order. */
 export function readOpml(bytes: Buffer): ListedFeed[] {

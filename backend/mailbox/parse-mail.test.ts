@@ -31,6 +31,7 @@ test('a subject is one line, whatever is encoded in it', async () => {
 
 test.each([
   ['Mon, 4 Jan 2027 09:12:00 +0100 (CET)', Date.parse('2027-01-04T08:12:00Z')],
+  ['Mon, 4 Jan 2027 09:12:00 CET', Date.parse('2027-01-04T08:12:00Z')],
   ['some day', null],
 ])('reads the date %j', async (date, sentAt) => {
   expect(await parse(`Date: ${date}`)).toMatchObject({ sentAt });
@@ -40,6 +41,12 @@ test.each([
   ['From: jonas@example.org\r\nAuto-Submitted: no', null],
   ['From: jonas@example.org\r\nSubject: Out of office plans for August', null],
   ['From: jonas@example.org\r\nSubject: Automatische Antwort: Termin', 'autoReply'],
+  ['From: jonas@example.org\r\nSubject: Out of Office', 'autoReply'],
+  ['From: jonas@example.org\r\nSubject: Abwesend: Angebot', 'autoReply'],
+  ['From: exchange@example.org\r\nSubject: Undeliverable: Offer', 'bounce'],
+  ['From: jonas@example.org\r\nContent-Type: text/calendar; method=REPLY', 'notification'],
+  ['From: jonas@example.org\r\nX-Auto-Response-Suppress: DR, OOF, AutoReply', null],
+  ['From: newsletter@example.org', 'newsletter'],
   ['From: letter@example.org\r\nPrecedence: bulk', 'newsletter'],
   ['From: shop.no-reply@example.org', 'notification'],
   ['From: MAILER-DAEMON (Mail Delivery System)', 'bounce'],

@@ -5,6 +5,7 @@ import { withoutQuotation } from '@/domain/mail/quotation';
 import { emailAddress } from '@/types/common';
 import type { AutomaticKind } from '@/types/message';
 
+import { readDate } from '../read-date';
 import { htmlToText } from './html-text';
 
 /** All that `parseMail` reads of a message's headers. */
@@ -83,7 +84,7 @@ export async function parseMail(source: Buffer): Promise<Mail> {
     replyTo: peopleIn(parsed.replyTo)[0]?.email ?? null,
     subject,
     // The parser gives the present time for a date that it cannot read.
-    sentAt: Date.parse(header('date')) || null,
+    sentAt: readDate(header('date')),
     headerId: messageIdsIn(parsed.messageId ?? '')[0] ?? null,
     references: [...new Set([...messageIdsIn(header('references')), ...(parent ? [parent] : [])])],
     text: withoutQuotation(await textOf(parsed)),

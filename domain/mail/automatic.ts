@@ -8,6 +8,7 @@ export const automaticHeaders = [
   'list-unsubscribe',
   'precedence',
   'return-path',
+  'x-auto-response-suppress',
   'x-autoreply',
   'x-autorespond',
   'x-failed-recipients',
@@ -22,8 +23,10 @@ interface Envelope {
 const MAIL_SYSTEM = /^(mailer-daemon|mail-daemon|postmaster)\b/;
 const NO_REPLY =
   /(^|[-_.+])(no[-_.]?reply|do[-_.]?not[-_.]?reply|ne[-_.]?pas[-_.]?repondre|keine[-_.]?antwort|notifications?)([-_.+][^@]{0,64})?@/;
+const NEWSLETTER_SENDER = /^(newsletters?|infolettre)@/;
+const BOUNCE_SUBJECT = /^(undeliverable|returned mail|non remis|unzustellbar)\s*:/i;
 const AUTO_REPLY_SUBJECT =
-  /^(auto(matic)?[- ]?(reply|response?)|out of (the )?office( auto-?reply)?|réponse automatique|automatische antwort|abwesenheitsnotiz)\s*:/i;
+  /^(auto(matic)?[- ]?(reply|response?)|out of (the )?office( auto-?reply)?|réponse automatique|absence du bureau|automatische antwort|abwesenheitsnotiz|abwesend(?=:))\s*(:|$)/i;
 
 /** Which kind of program wrote the mail, or null when a person did. */
 export function automaticKindOf({ fromEmail, subject, header }: Envelope): AutomaticKind | null {
@@ -33,6 +36,7 @@ export function automaticKindOf({ fromEmail, subject, header }: Envelope): Autom
 
   if (
     MAIL_SYSTEM.test(fromEmail) ||
+    BOUNCE_SUBJECT.test(subject) ||
     header('x-failed-recipients') ||
     contentType.includes('delivery-status')
   )
@@ -45,11 +49,19 @@ export function automaticKindOf({ fromEmail, subject, header }: Envelope): Autom
     AUTO_REPLY_SUBJECT.test(subject)
   )
     return 'autoReply';
-  if (header('list-id') || header('list-unsubscribe') || /^(bulk|list|junk)$/.test(precedence))
+  if (
+    header('list-id') ||
+    header('list-unsubscribe') ||
+    /^(bulk|list|junk)$/.test(precedence) ||
+    NEWSLETTER_SENDER.test(fromEmail)
+  )
     return 'newsletter';
   if (
     autoSubmitted.startsWith('auto') ||
     contentType.startsWith('multipart/report') ||
+    /^text\/calendar.*method="?reply/.test(contentType) ||
+    // Exchange marks its own mail so. Other values are on what people send to its groups.
+    header('x-auto-response-suppress') === 'All' ||
     header('return-path') === '<>' ||
     NO_REPLY.test(fromEmail)
   )

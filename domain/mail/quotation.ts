@@ -6,16 +6,20 @@ const LONGEST_ATTRIBUTION = 300;
 
 const QUOTED = /^\s{0,3}>/;
 const SEPARATOR =
-  /^[-_*\s]*(original message|reply message|forwarded message|begin forwarded message|(message|mail|e-mail) (d['’]origine|original|transféré)|début du message (transféré|réexpédié)|(ursprüngliche|weitergeleitete|antwort) nachricht|original-?nachricht|anfang der weitergeleiteten nachricht)\s?[-_*:]+$/i;
+  /^[-‐—_*=\s]*(original message|reply message|forwarded message|begin forwarded message|(message|mail|e-mail) (d['’]origine|original|transféré)|début du message (transféré|réexpédié)|(ursprüngliche|weitergeleitete|antwort) nachricht|original-?nachricht|anfang der weitergeleiteten nachricht)\s?([-‐—_*=:]+$|-{4})/i;
 /** Outlook's apps put this link below the reply and above whatever it answers. */
 const OUTLOOK_FOOTER = /\bOutlook\b.{0,30}[<[]https:\/\/aka\.ms\/\w+[>\]]$/;
+/** GroupWise: ">>> Ann <ann@example.org> 1/7/2027 10:00 >>>". */
+const GROUPWISE = /^>>> [^>].*\d:\d\d.* >>>$/;
 const FROM_HEADER = /^\*?(from|de|von|van|da|expéditeur)\s?:/i;
 const OTHER_HEADER =
   /^\*?(sent|date|to|subject|envoyé|à|pour|objet|gesendet|datum|an|betreff|verzonden|aan|inviato|a|enviado|para)( el| le)?\s?:/i;
 
 const OPENS_WITH_DATE = /^[-\s]*(on|le|am|el|il|em|op|den)\s.{0,40}\d/i;
-const ENDS_WITH_WROTE = /\s(wrote|a\s+écrit|schrieb|escribió|ha scritto|escreveu)\s?:?[-\s]*$/i;
+const ENDS_WITH_WROTE =
+  /\s(wrote|writes|a\s+écrit|schrieb|geschrieben|escribió|ha scritto|escreveu)\s?:?[-\s]*$/i;
 const WROTE_THEN_NAME = /\s(schrieb|schreef|skrev)\s.+:$/;
+const QUOTING = /^(quoting|zitat von) .+:$/i;
 const DATE = /\d{4}|\d[./]\d\d?[./]\d\d/;
 const ADDRESS = /\S@\S/;
 const CLOCK_TIME = /\d:\d\d/;
@@ -25,7 +29,7 @@ function isAttribution(lines: string[], isAboveQuotation: boolean): boolean {
   const [first = '', ...wrapped] = lines;
   const text = lines.join(' ');
   if (text.length > LONGEST_ATTRIBUTION || lines.includes('')) return false;
-  const saysWrote = ENDS_WITH_WROTE.test(text) || WROTE_THEN_NAME.test(text);
+  const saysWrote = [ENDS_WITH_WROTE, WROTE_THEN_NAME, QUOTING].some((form) => form.test(text));
   if (saysWrote && OPENS_WITH_DATE.test(first) && DATE.test(text))
     return !wrapped.some((line) => OPENS_WITH_DATE.test(line));
   if (!/[-:：>]$/.test(text)) return false;
@@ -38,12 +42,13 @@ function isAttribution(lines: string[], isAboveQuotation: boolean): boolean {
 
 function startsEarlierMail([line = '', ...following]: string[]): boolean {
   if (line.length > LONGEST_ATTRIBUTION) return false;
-  if (SEPARATOR.test(line) || OUTLOOK_FOOTER.test(line)) return true;
+  if ([SEPARATOR, OUTLOOK_FOOTER, GROUPWISE].some((form) => form.test(line))) return true;
   const isHeader = (text: string): boolean => FROM_HEADER.test(text) || OTHER_HEADER.test(text);
   if (!isHeader(line)) return false;
   const headers = [line, ...following.filter(Boolean).slice(0, 4)].filter(isHeader);
   const opensWithSender = [line, ...following.slice(0, 2)].some((text) => FROM_HEADER.test(text));
-  return opensWithSender && headers.length >= 3;
+  const namesAddress = headers.some((text) => FROM_HEADER.test(text) && ADDRESS.test(text));
+  return opensWithSender && headers.length >= (namesAddress ? 2 : 3);
 }
 
 /** What the sender wrote: replies between quoted lines and the signature stay. */
@@ -59,8 +64,8 @@ export function withoutQuotation(text: string): string {
   const kept: string[] = [];
   for (let index = 0; index < lines.length; index++) {
     const line = original[index] ?? '';
-    if (QUOTED.test(line)) continue;
     if (startsEarlierMail(lines.slice(index, index + 9))) break;
+    if (QUOTED.test(line)) continue;
     const length = [1, 2, 3].find((count) =>
       isAttribution(lines.slice(index, index + count), isQuotedFrom(index + count)),
     );

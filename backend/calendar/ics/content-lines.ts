@@ -1,5 +1,6 @@
-import { decodeBuffer } from 'encoding-sniffer';
 import ICAL from 'ical.js';
+
+import { decodeText } from '../../decode-text';
 
 export interface Property {
   parameters: Record<string, string | undefined>;
@@ -10,6 +11,8 @@ export interface Property {
 export type Properties = (name: string) => Property[];
 
 const FOLD = /(?:\r*\n|\r)[ \t]/g;
+/** Exchange leaves out the quotation marks that a zone such as "(UTC+01:00) Berlin" needs. */
+const BARE_ZONE = /;TZID=([^";:]*(?:[+-]\d\d:\d\d|:\/\/)[^";:]*)/i;
 /** Leaves values as they were written: the library's own types refuse much that calendars export. */
 const RAW_VALUES = { ...ICAL.design.icalendar, value: {}, property: {} };
 
@@ -19,8 +22,7 @@ export function unfold(text: string): string {
 
 /** Lines are folded by bytes, at times within a character (RFC 5545, 3.1), so bytes are joined first. */
 export function calendarText(bytes: Buffer): string {
-  const joined = Buffer.from(unfold(bytes.toString('latin1')), 'latin1');
-  return decodeBuffer(joined, { defaultEncoding: 'utf-8' });
+  return decodeText(Buffer.from(unfold(bytes.toString('latin1')), 'latin1'));
 }
 
 function componentPattern(name: string): RegExp {
@@ -37,7 +39,8 @@ export function propertiesOf(component: string): Properties {
   const own = component.replace(componentPattern('VALARM'), '');
   return (name) =>
     (own.match(new RegExp(`^${name}[;:][^\\r\\n]*`, 'gim')) ?? []).map((line) => {
-      const [, parameters, , value] = ICAL.parse.property(line, RAW_VALUES) as unknown[];
+      const quoted = line.replace(BARE_ZONE, ';TZID="$1"');
+      const [, parameters, , value] = ICAL.parse.property(quoted, RAW_VALUES) as unknown[];
       return { parameters, value: String(value).trim() } as Property;
     });
 }

@@ -35,6 +35,8 @@ describe('zones', () => {
     '"Romance Standard Time"',
     '/mozilla.org/20050126_1/Europe/Berlin',
     '"(UTC+01:00) Amsterdam, Berlin, Bern, Rom, Stockholm, Wien"',
+    '(UTC+01:00) Brussels, Copenhagen, Madrid, Paris',
+    'Central European Summer Time',
     'Customized Time Zone',
   ])('09:00 in %s stays 09:00 when the clocks change', (zone) => {
     const series = event(`DTSTART;TZID=${zone}:20200106T090000`, 'RRULE:FREQ=WEEKLY');
@@ -44,6 +46,15 @@ describe('zones', () => {
       '03-29T07:00',
       '04-05T07:00',
     ]);
+  });
+
+  test.each([
+    ['"(UTC-05:00) Eastern Time (US & Canada)"', '03-20T13:00'],
+    ['Pacific Daylight Time', '03-20T16:00'],
+    ['tzone://Microsoft/Utc', '03-20T09:00'],
+  ])('%s needs no definition in the file', (zone, start) => {
+    const content = file(event(`DTSTART;TZID=${zone}:20270320T090000`));
+    expect(startsOf(content, 'Asia/Tokyo')).toEqual([start]);
   });
 
   test("a time without a zone is the user's", () => {

@@ -33,8 +33,14 @@ function ianaZone(timeZone: string | undefined): Zone | undefined {
 
 /** "Europe/Berlin", also behind a prefix such as "/mozilla.org/20050126_1/". */
 function zoneOfPath(id: string): Zone | undefined {
-  if (!id.includes('/')) return undefined;
+  if (!id.includes('/')) return /^utc$/i.test(id) ? UTC : undefined;
   return ianaZone(id) ?? zoneOfPath(id.slice(id.indexOf('/') + 1));
+}
+
+/** "Eastern Time (US & Canada)" and "Pacific Daylight Time" are Windows' "... Standard Time". */
+function zoneOfRegion(label: string): Zone | undefined {
+  const [, region] = /(?:^|\) )([\w. ]+?)(?: Daylight| Summer)? Time(?: \(US|$)/.exec(label) ?? [];
+  return ianaZone(findIana(`${region} Standard Time`, '001')[0]);
 }
 
 /** Outlook's labels: "(UTC+01:00) Amsterdam, Berlin, Bern". */
@@ -70,6 +76,7 @@ export function zoneFinder(calendar: string, userZone: string): (id?: string) =>
     zoneOfPath(id) ??
     definedZone(definitionOf(id)) ??
     ianaZone(id) ??
+    zoneOfRegion(id) ??
     zoneOfLabel(id);
   const calendarZone = /^X-WR-TIMEZONE[^:\n]*:(.+)/im.exec(calendar)?.[1]?.trim();
   const floating = (calendarZone ? find(calendarZone) : undefined) ?? namedZone(userZone);

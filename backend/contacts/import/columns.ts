@@ -20,6 +20,9 @@ const HEADERS = {
     'company(?: ?name)?|organi[sz]ation(?: 1)?(?: name)?|societe|entreprise|nom de l (?:entreprise|organisation)|firma|firmenname|unternehmen',
   notes: 'notes?|remarques?|commentaires?|notiz(?:en)?|bemerkung(?:en)?',
   email: EMAIL,
+  /** Outlook's "Ann Lee (ann@example.org)". */
+  emailLabel:
+    'e mail(?: \\d)? (?:display name|angezeigter name)|nom complet de l adresse de messagerie(?: \\d)?',
 } as const;
 
 export type Field = keyof typeof HEADERS;

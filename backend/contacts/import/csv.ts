@@ -1,6 +1,7 @@
 import { CsvError, parse, type Options } from 'csv-parse/sync';
 
 import { AppError } from '@/domain/app-error';
+import { splitAddresses } from '@/domain/contacts/addresses';
 
 import { CardList, type RawCard } from './card-list';
 import { columnsOf, type Columns, type Field } from './columns';
@@ -72,6 +73,11 @@ function addRow(list: CardList, line: number, cells: string[], header: Header): 
   else list.add(line, cardOf(cells, header.columns), source);
 }
 
+/** For a colleague, Exchange exports a directory path, and the address only within its label. */
+function mailAddressOf(cell: string, label = ''): string {
+  return (/^\/o=/i.test(cell) && splitAddresses(label).addresses[0]) || cell;
+}
+
 function cardOf(cells: string[], columns: Columns): RawCard {
   const all = (field: Field): string[] =>
     (columns[field] ?? []).map((index) => cells[index]?.trim() ?? '');
@@ -81,7 +87,7 @@ function cardOf(cells: string[], columns: Columns): RawCard {
   const parts = [given, first('middle'), nameIsFamily ? name : first('family')].join(' ').trim();
   return {
     name: first('fullName') || (nameIsFamily ? parts : name || parts) || first('nickname'),
-    emails: all('email'),
+    emails: all('email').map((email, index) => mailAddressOf(email, all('emailLabel')[index])),
     company: first('company'),
     notes: first('notes'),
   };

@@ -15,6 +15,8 @@ describe('CSV', () => {
         'First Name,Middle Name,Last Name,Phonetic First Name,Name Prefix,Organization Name,Organization Title,E-mail 1 - Label,E-mail 1 - Value\nÉlodie,,Müller,El,,Helvane,CFO,* Work,e@example.org ::: E@example.org',
       Outlook:
         'First Name,Last Name,Company,E-mail Address,E-mail Type,E-mail Display Name\r\nÉlodie,Müller,Helvane,e@example.org,SMTP,Élodie (e@example.org)',
+      'Outlook with Exchange':
+        'First Name,Last Name,Company,E-mail Address,E-mail Type,E-mail Display Name\r\nÉlodie,Müller,Helvane,/o=ExchangeLabs/cn=Recipients/cn=elodie,EX,Élodie (e@example.org)',
       'Outlook in French':
         '"Titre";"Prénom";"Nom";"Société ";"Adresse de messagerie";"Type de messagerie";"Nom complet de l\'adresse de messagerie"\n"Mme";"Élodie";"Müller";"Helvane";"e@example.org";"SMTP";"Élodie"',
       'Outlook in German':
@@ -85,6 +87,21 @@ describe('vCard', () => {
       { line: 1, label: 'Cut Off', reason: 'cutOff' },
       { line: 7, label: '555', reason: 'empty' },
     ]);
+  });
+
+  test('reads files that were joined without a line break', () => {
+    const { cards } = read(
+      `${vCard('FN:Ann').trim()}${vCard('FN:Bob').trim()}\ufeff${vCard('FN:Cy')}`,
+    );
+    expect(cards.map(({ name }) => name)).toEqual(['Ann', 'Bob', 'Cy']);
+  });
+
+  test("reads a card that holds an assistant's card", () => {
+    const assistant = vCard('FN:Bob', 'EMAIL:bob@example.org');
+    expect(read(vCard('FN:Ann', 'AGENT:', assistant, 'EMAIL:ann@example.org'))).toMatchObject({
+      cards: [{ name: 'Ann', emails: ['ann@example.org'] }],
+      problems: [],
+    });
   });
 
   test('reads back what Dayward exports', () => {

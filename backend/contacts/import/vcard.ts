@@ -1,11 +1,15 @@
-import { decodeBuffer } from 'encoding-sniffer';
 import libqp from 'libqp';
 
+import { decodeText } from '../../decode-text';
 import { CardList, type RawCard } from './card-list';
 
 const PROPERTY = /^(?:[\w-]+\.)?(FN|N|NICKNAME|EMAIL|ORG|NOTE|TEL)(;(?:"[^"]*"|[^:"])*)?:(.*)$/is;
 const QUOTED_PRINTABLE = /^[^:]*quoted-printable/i;
 const BOUNDARY = /^\s*(BEGIN|END):\s*VCARD\s*$/i;
+/** Where files without a last line break were joined. */
+const JOINT = /(?<=^END:VCARD)\ufeff?(?=BEGIN:VCARD)/gim;
+/** Version 2.1 writes an assistant's card within the card. */
+const AGENT = /^AGENT[^:]*:\s*$/i;
 
 type Properties = Record<string, string[] | undefined>;
 
@@ -18,8 +22,8 @@ interface Line {
 export function readVCards(text: string): CardList {
   const list = new CardList();
   let open: { line: number; properties: Properties } | null = null;
-  for (const line of unfoldedLines(text)) {
-    const boundary = BOUNDARY.exec(line.text)?.[1]?.toUpperCase();
+  for (const line of withoutAgents(unfoldedLines(text.replace(JOINT, '\n')))) {
+    const boundary = boundaryOf(line);
     if (!boundary) {
       if (open) addProperty(open.properties, line.text);
       continue;
@@ -31,6 +35,21 @@ export function readVCards(text: string): CardList {
   }
   if (open) list.report(open.line, labelOf(open.properties), 'cutOff');
   return list;
+}
+
+function boundaryOf({ text }: Line): string | undefined {
+  return BOUNDARY.exec(text)?.[1]?.toUpperCase();
+}
+
+function* withoutAgents(lines: Iterable<Line>): Generator<Line> {
+  let previous = '';
+  let isInAgent = false;
+  for (const line of lines) {
+    isInAgent ||= AGENT.test(previous) && boundaryOf(line) === 'BEGIN';
+    if (isInAgent) isInAgent = boundaryOf(line) !== 'END';
+    else yield line;
+    previous = line.text;
+  }
 }
 
 function* unfoldedLines(text: string): Generator<Line> {
@@ -58,9 +77,7 @@ function addProperty(properties: Properties, line: string): void {
   const [, name, parameters = '', value = ''] = PROPERTY.exec(line) ?? [];
   if (!name) return;
   const text = QUOTED_PRINTABLE.test(parameters)
-    ? decodeBuffer(libqp.decode(value), {
-        userEncoding: /charset="?([\w-]+)/i.exec(parameters)?.[1] ?? 'utf-8',
-      })
+    ? decodeText(libqp.decode(value), /charset="?([\w-]+)/i.exec(parameters)?.[1])
     : value;
   (properties[name.toUpperCase()] ??= []).push(text);
 }

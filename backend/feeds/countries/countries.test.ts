@@ -27,6 +27,7 @@ test.each([
   ['Jordan scores 40 points', []],
   ['Chad Smith joins the board', []],
   ['How to cook a turkey', []],
+  ['How to Carve a Turkey', []],
   ['Turkey prices rise before Thanksgiving', []],
   ['Senate race tightens in Georgia', []],
   ['Fire in Lebanon, Ohio', ['US']],

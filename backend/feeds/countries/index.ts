@@ -16,7 +16,7 @@ const STATE_AFTER = /^(['’]s)? (king|queen|army|government|parliament|border|c
 const LANGUAGE_BEFORE = /(^|\s)(speaks?|speaking|learn(s|ing)?|into|en|parler?|auf) $/i;
 const LANGUAGE_AFTER = /^[ -](language|speak|translation|lesson|subtitle|style)/i;
 const POULTRY =
-  /\b(thanksgiving|christmas (dinner|turkey)|roast\w*|recipes?|gravy|stuffing|sandwich\w*|(ground|smoked|frozen) turkey|turkey (farm|breast|burger|meat|hunt|trot|dinner|price|product)\w*)\b/i;
+  /\b(thanksgiving|christmas (dinner|turkey)|roast\w*|(cook|carve|brine|thaw) (a|the|your)|recipes?|gravy|stuffing|sandwich\w*|(ground|smoked|frozen) turkey|turkey (farm|breast|burger|meat|hunt|trot|dinner|price|product)\w*)\b/i;
 
 /** The countries that a headline and its summary name, as ISO alpha-2 codes, best first. */
 export function countriesNamedIn({ title, summary }: { title: string; summary: string }): string[] {

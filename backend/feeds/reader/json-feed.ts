@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
+import { readDate } from '../../read-date';
 import { jsonText } from '../../setting-types';
-import { readDate } from './dates';
 import { webLink, type FeedDocument } from './entry';
 import { plainText } from './plain-text';
 

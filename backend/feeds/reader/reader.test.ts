@@ -2,7 +2,6 @@ import { expect, test } from 'vitest';
 
 import { readOpml, writeOpml } from '../opml';
 import { readFeed } from '.';
-import { readDate } from './dates';
 
 function entriesOf(items: string) {
   const body = Buffer.from(`<rss><channel><title>T</title>${items}</channel></rss>`);
@@ -51,26 +50,6 @@ test('Atom is read with any prefix, and links follow xml:base', () => {
   ]);
 });
 
-test.each([
-  ['2027-01-07T10:00:00', '2027-01-07T10:00:00Z'],
-  ['2027-01-07 10:00:00 +0100', '2027-01-07T09:00:00Z'],
-  ['Thu, 07 Jan 2027 10:00:00 CET', '2027-01-07T09:00:00Z'],
-  ['Wed, 07 Jul 2027 10:00:00 CEST', '2027-07-07T08:00:00Z'],
-  ['Thu, 07 Jan 2027 10:00:00', '2027-01-07T10:00:00Z'],
-  ['Thu, 07 Jan 2027', '2027-01-07T00:00:00Z'],
-  ['Thursday, 7 January 2027 10:00:00 +0530', '2027-01-07T04:30:00Z'],
-  ['Thu Jan 07 10:00:00 +0000 2027', '2027-01-07T10:00:00Z'],
-  ['Thu Jan 07 2027 10:00:00 GMT+0100 (CET)', '2027-01-07T09:00:00Z'],
-  ['January 7, 2027 3:15 PM EST', '2027-01-07T20:15:00Z'],
-  ['Do, 07 Okt 2027 10:00:00 +0200', '2027-10-07T08:00:00Z'],
-  ['dim., 07 févr. 2027 10:00:00 +0100', '2027-02-07T09:00:00Z'],
-  ['07.01.2027 10:00', '2027-01-07T10:00:00Z'],
-  ['01/02/2027', null],
-  ['soon', null],
-])('the date "%s" is %s', (written, instant) => {
-  expect(readDate(written)).toBe(instant && Date.parse(instant));
-});
-
 test('a web page is no feed, and no OPML file', () => {
   const body = Buffer.from('<!doctype html><title>Hello</title>');
   expect(readFeed({ body })).toBeNull();
@@ -80,4 +59,9 @@ test('a web page is no feed, and no OPML file', () => {
 test('exported OPML reads back the same', () => {
   const feeds = [{ title: 'R&D <"é">', url: 'https://example.com/?a=1&copy=2' }];
   expect(readOpml(Buffer.from(writeOpml(feeds)))).toEqual(feeds);
+});
+
+test("an article's own <meta> tag does not change the feed's encoding", () => {
+  const item = `<item><title>Café</title><description><![CDATA[${'Text. '.repeat(9)}<meta charset="latin1">]]></description></item>`;
+  expect(entriesOf(item)).toMatchObject([{ title: 'Café' }]);
 });

@@ -1,4 +1,4 @@
-import { readDate } from './dates';
+import { readDate } from '../../read-date';
 import { webLink, type FeedDocument, type FeedEntry } from './entry';
 import { plainText } from './plain-text';
 import { findAll, localName, parseXml, type XmlElement } from './xml';

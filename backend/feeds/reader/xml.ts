@@ -1,4 +1,3 @@
-import { decodeBuffer } from 'encoding-sniffer';
 import { Parser } from 'htmlparser2';
 
 export interface XmlElement {
@@ -13,13 +12,6 @@ export interface XmlElement {
 
 /** Far deeper than any real file. The parser slows down with depth, so it stops there. */
 const MAX_DEPTH = 500;
-
-export function decodeText(bytes: Buffer, contentType = ''): string {
-  return decodeBuffer(bytes, {
-    defaultEncoding: 'utf-8',
-    transportLayerEncodingLabel: /charset="?([\w-]+)/i.exec(contentType)?.[1],
-  });
-}
 
 /** Reads XML as it is found on the web, where a strict parser would refuse a whole file. */
 export function parseXml(text: string): XmlElement {

@@ -2,11 +2,12 @@ import { readCalendar } from '@/backend/calendar/ics/read';
 import { isTimeZone } from '@/domain/local-time';
 
 import type { InspectOptions } from '..';
+import { isoTime } from '../iso-time';
 
 export function inspect(
   bytes: Buffer,
   { from = '', to = '', zone = 'UTC' }: InspectOptions,
-): { title: string; startAt: string; allDay: boolean }[] {
+): object[] {
   const period = { from: Date.parse(from), to: Date.parse(to) };
   if (Number.isNaN(period.from + period.to) || !isTimeZone(zone))
     throw new Error('Usage: npm run -s inspect -- calendar FILE --from ISO --to ISO [--zone UTC]');
@@ -17,7 +18,7 @@ export function inspect(
     .sort((a, b) => a.startAt - b.startAt || Number(a.title > b.title) - Number(a.title < b.title))
     .map(({ title, startAt, allDayDate }) => ({
       title,
-      startAt: new Date(startAt).toISOString().replace('.000', ''),
+      startAt: isoTime(startAt),
       allDay: allDayDate !== null,
     }));
 }

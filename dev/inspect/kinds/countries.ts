@@ -1,12 +1,15 @@
+import { z } from 'zod';
+
 import { countriesNamedIn } from '@/backend/feeds/countries';
-import { decodeText } from '@/backend/feeds/reader/xml';
+
+import { readJsonLines } from '../json-lines';
+
+const rowSchema = z
+  .object({ title: z.string().nullish(), summary: z.string().nullish() })
+  .refine((row) => 'title' in row || 'summary' in row, 'expected a title or a summary');
 
 export function inspect(bytes: Buffer): string[][] {
-  const lines = decodeText(bytes).split('\n');
-  return lines
-    .filter((line) => line.trim())
-    .map((line) => {
-      const { title, summary } = JSON.parse(line) as Record<string, string | null>;
-      return countriesNamedIn({ title: title ?? '', summary: summary ?? '' });
-    });
+  return readJsonLines(bytes, rowSchema).map(({ title, summary }) =>
+    countriesNamedIn({ title: title ?? '', summary: summary ?? '' }),
+  );
 }
