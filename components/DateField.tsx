@@ -25,14 +25,14 @@ export function DateField({ label, value, onChange, error }: DateFieldProps): Re
   const t = useText();
   const now = useNow();
   const format = useFormat();
-  const { timezone } = useProfile();
+  const { timezone, locale } = useProfile();
   const [entry, setEntry] = useState<{ text: string; value: number | null } | null>(null);
   const [isPicking, setIsPicking] = useState(false);
   const typed = entry?.value === value ? entry.text : undefined;
   const understood = value === null ? undefined : describeDueDate(value, now, format);
 
   function type(text: string): void {
-    const at = resolveDueDate(text, now, timezone);
+    const at = resolveDueDate(text, now, timezone, locale);
     setEntry({ text, value: at });
     onChange(at, at === null && text.trim() !== '');
   }

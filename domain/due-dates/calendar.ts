@@ -40,6 +40,15 @@ export function weekdayNextWeek(weekday: number, today: string): string {
   return addLocalDays(today, 7 - weekdayOf(today) + weekday);
 }
 
+/** A weekday of the coming ISO week with this number. */
+export function weekdayOfWeek(weekday: number, week: number, today: string): string {
+  const inYear = (year: number): string =>
+    addLocalDays(weekdayNextWeek(weekday, dateOf(year, 1, 4)), 7 * (week - 2));
+  const earliest = addLocalDays(today, -RECENT_DAYS);
+  const { year } = partsOf(earliest);
+  return inYear(year) >= earliest ? inYear(year) : inYear(year + 1);
+}
+
 export function addWorkingDays(today: string, count: number): string {
   const reached = Math.min(weekdayOf(today), 4) + count;
   return addLocalDays(today, Math.floor(reached / 5) * 7 + (reached % 5) - weekdayOf(today));

@@ -23,8 +23,16 @@ const phrases = {
     'by the end of the week',
     'Ende der Woche',
     'd’ici la fin de la semaine',
-    'in an hour',
+    'ce matin',
+    'bis Fr.',
   ],
+  '2027-01-08 16:00': ['in an hour', 'in 60 Minuten'],
+  '2027-01-10 03:00': ['within 36 hours', 'sous 36h'],
+  '2027-01-13 14:00': ['bis Mi, 14 Uhr'],
+  '2027-01-16': ['sous huitaine'],
+  '2027-01-18': ['a week from Monday', 'a week on Monday'],
+  '2027-02-15': ['mid-February', 'mi-février', 'Mitte Februar'],
+  '2027-03-02': ['le 02/03', 'le 02/03/2027'],
   '2027-01-08 17:00': ['by 5pm', 'heute 17 Uhr'],
   '2027-01-09': ['tomorrow', 'demain', 'morgen früh', ' Sat '],
   '2027-01-09 09:30': ['9:30', 'demain à 9h30', 'morgen um 9.30 Uhr'],
@@ -49,9 +57,16 @@ const phrases = {
     'la semaine prochaine',
     'nächste Woche',
     'in a week',
+    'a week from today',
+    'bis spätestens 15.01.',
   ],
   '2027-01-22': [
     'in two weeks',
+    'two weeks from now',
+    'in a fortnight',
+    'the week after next',
+    'übernächste Woche',
+    'bis Ende KW 3',
     'dans deux semaines',
     'in zwei Wochen',
     'Friday 22 January',
@@ -65,7 +80,14 @@ const phrases = {
   ],
   '2027-01-31': ['end of the month', 'fin du mois', 'Monatsende'],
   '2027-02-01': ['1/2', '1er février'],
-  '2027-03-31': ['end of March', 'fin mars', 'Ende März', 'end of the quarter'],
+  '2027-03-31': [
+    'end of March',
+    'fin mars',
+    'Ende März',
+    'end of the quarter',
+    'end of Q1',
+    'by March',
+  ],
   '2027-03-29 09:00': ['29 March at 9am'],
   '2027-09-15': ['15 September'],
 };
@@ -89,6 +111,11 @@ test.each([
   'Ende Marketing',
 ])('"%s" names no due date', (phrase) => expect(resolved(phrase)).toBeNull());
 
+test('a French or German writer puts the day first', () => {
+  const dueAt = resolveDueDate('02/03', FRIDAY_AFTERNOON, 'UTC', 'fr');
+  expect(localDateOf(dueAt, 'UTC')).toBe('2027-03-02');
+});
+
 test("days count from the writer's own date", () => {
   const at = Date.parse('2027-01-08T03:00:00Z');
   expect(resolved('tomorrow', at, 'America/Los_Angeles')).toBe('2027-01-08');
@@ -100,6 +127,12 @@ test.each([
   ['Guten Morgen, ich grüße Sie und schicke es übermorgen.', 'übermorgen'],
   ["I'll send Monday's notes tomorrow at 3pm.", 'tomorrow at 3pm'],
   ["I'll send the slides for the 20 January meeting by Tuesday.", 'Tuesday'],
+  ["I'll pay the invoice dated 3 December next week.", 'next week'],
+  ["I'll send the slides for the March 3 meeting on Tuesday.", 'Tuesday'],
+  ['Je règle la facture du 3 décembre demain.', 'demain'],
+  ['Je vous répondrai le 02/03.', 'le 02/03'],
+  ["I'll work on 2.5 of the contract.", null],
+  ["I'll have it checked by Jan.", null],
   ["I'll sit where I sat.", null],
 ])('the due phrase of "%s" is %s', (sentence, phrase) => {
   expect(findDuePhrase(sentence)).toBe(phrase);

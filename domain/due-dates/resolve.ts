@@ -2,10 +2,15 @@ import * as german from 'chrono-node/de';
 import * as english from 'chrono-node/en';
 import * as french from 'chrono-node/fr';
 
+import type { Locale } from '@/constants/locales';
+import { HOUR, MINUTE } from '@/constants/time';
+
 import { foldText } from '../fold-text';
 import { addLocalDays, endOfLocalDay, instantAt, localDateOf } from '../local-time';
 import { dateWithoutYear, realDate } from './calendar';
-import { numericRules, spokenRules, type DayRule } from './day-rules';
+import { numericRules } from './numeric-rules';
+import type { DayRule } from './rule';
+import { spokenRules } from './spoken-rules';
 
 interface Found {
   /** Null when the text names a day or time that does not exist. */
@@ -18,6 +23,11 @@ const TIME =
   /(?<!\b(?:in|dans|sous|within) )\b(\d\d?)(?:(?:[:.](\d\d))? ?(?:([ap])\.?m\b|uhr\b)|:(\d\d)\b| ?h ?(\d\d)?\b)|(?<![\w-])(?:noon|midday|midi|mittag)\b/;
 const NOT_A_DEADLINE =
   /^(?:for|pour|pendant|für|während|last|past|vor|il y a)\s|\s(?:ago|before|earlier)$/i;
+/** What stands before a date that tells which thing is meant: "dated 3 May", "the May 3 meeting". */
+const DESCRIBES =
+  /(?:\b(?:dated|from|since|du|depuis le|vom|seit dem) .|\b(?:the|our|your) \p{L})$/iu;
+const SHORT_SPAN =
+  /\b(?:(?:with)?in(?: the next)?|dans(?: les)?|sous|d'ici|binnen|innerhalb(?: von)?) (\d{1,3}|an?|one|une|einer) ?(?:(min(?:s|ute[sn]?)?)|h(?:ours?|rs?|eures?)?|stunden?)\b/;
 const DEADLINE = /\b(?:by|before|no later than|d['’]ici|avant|bis|spätestens)(?: \S+){1,6}/i;
 /** Any leap year serves where only the place of a date in a sentence matters. */
 const SOME_DAY = '2024-01-01';
@@ -51,10 +61,13 @@ function withKnownLeads(text: string): string {
 
 /** Dates with a month's name, and spans such as "in two weeks". chrono-node knows no zone names. */
 function byChrono(text: string, today: string): Found | null {
+  const known = withKnownLeads(text);
+  // Parsing is slow, and most sentences hold neither.
+  if (!/\d|\b(?:in|within|dans) /i.test(known)) return null;
   const reference = { instant: new Date(today), timezone: 0 };
   const [best] = [english, french, german]
-    .flatMap((language) => language.parse(withKnownLeads(text), reference))
-    .filter(({ text: phrase, start }) => {
+    .flatMap((language) => language.parse(known, reference))
+    .filter(({ text: phrase, start, index }) => {
       const isSpan = /^(?:in|within|dans)\s(?!the (?:morning|afternoon|evening))/i.test(phrase);
       const isDate =
         /\d/.test(phrase) && [...start.tags()].every((tag) => !tag.startsWith('casual'));
@@ -62,7 +75,8 @@ function byChrono(text: string, today: string): Found | null {
         start.isCertain('month') &&
         /\p{L}{3}/u.test(phrase) &&
         (isSpan || (isDate && start.isCertain('day'))) &&
-        !NOT_A_DEADLINE.test(phrase)
+        !NOT_A_DEADLINE.test(phrase) &&
+        !DESCRIBES.test(text.slice(0, index + 1))
       );
     })
     .sort((one, other) => other.text.length - one.text.length);
@@ -94,6 +108,8 @@ function findTime(text: string): Found | null {
 }
 
 function phraseIn(sentence: string): string | null {
+  const span = SHORT_SPAN.exec(foldInPlace(sentence));
+  if (span) return sentence.slice(span.index, span.index + span[0].length);
   const parts = [findDay(sentence, SOME_DAY), findTime(sentence)].filter((part) => part !== null);
   const [first] = parts;
   if (!first) return null;
@@ -112,15 +128,19 @@ export function findDuePhrase(sentence: string): string | null {
 
 /**
  * When a phrase such as "Friday", "demain 15h" or "bis 15.1." runs out, counted from when it was
- * written. A day without a time lasts until its end in `zone`.
+ * written. A day without a time lasts until its end in `zone`. The writer's `locale` settles "2/3".
  */
 export function resolveDueDate(
   phrase: string | null | undefined,
   writtenAt: number,
   zone: string,
+  locale: Locale = 'en',
 ): number | null {
-  const text = phrase?.normalize().replace(/\s+/g, ' ').trim();
-  if (!text) return null;
+  const written = phrase?.normalize().replace(/\s+/g, ' ').trim();
+  if (!written) return null;
+  const text = locale === 'en' ? written : written.replace(/^(\d\d?)\/(\d\d?)\/?/, '$1.$2.');
+  const [, count, inMinutes] = SHORT_SPAN.exec(foldText(text)) ?? [];
+  if (count) return writtenAt + (Number(count) || 1) * (inMinutes ? MINUTE : HOUR);
   const today = localDateOf(writtenAt, zone);
   const day = findDay(text, today);
   const time = findTime(text)?.value;

@@ -16,18 +16,23 @@ const WILL_WITHOUT_SUBJECT = new RegExp(
   `^(?:and |so )?will${ADVERBS} (?:${DEED}|do|let you|keep you|revert)\\b`,
 );
 const PLEDGE = new RegExp(
-  `\\b(?:i|we)${ADVERBS} (?:promise|commit|undertake|plan|intend|aim|volunteer)(?: you)? to (?!not|never)|\\b(?:my|our) (?:plan|next step) is to|\\bi'm on it|leave (?:it|that|this) (?:with|to) me|consider it done`,
+  `\\b(?:i|we)${ADVERBS} (?:promise|commit|undertake|plan|intend|aim|volunteer)(?: you)? to (?!not|never)|\\b(?:my|our) (?:plan|next step) is to|\\bi'm on it|leave (?:it|that|this) (?:with|to) me|consider it done|\\bi (?:won't|will not) forget to|\\bi (?:still )?owe you (?!one\\b|a lot|so much|an apology)`,
 );
 const OFFER = new RegExp(
-  `(?:\\bi${ADVERBS}(?: should|(?:'ve| have)? got to| have to| need to| must|(?:'m| am|'d be| would be) (?:happy|glad|willing) to)|\\blet me)${ADVERBS}(?: try (?:to|and))? ${DEED}\\b`,
+  `(?:\\bi${ADVERBS}(?: should|(?:'ve| have)? got to| have to| need to| must|(?:'m| am|'d be| would be) (?:happy|glad|willing) to)|\\blet me|^(?:happy|glad) to)${ADVERBS}(?: try (?:to|and))? ${DEED}\\b`,
   'g',
 );
 const ARRANGED =
-  /\b(?:(?:i'm|i am|we're|we are) (?:send|call|mail|deliver|submitt|shipp|bring|pay)ing|you(?:'ll| will) (?:have(?! to)|get|receive|hear))\b/;
+  /\b(?:(?:^|(?:i'm|i am|we're|we are) )(?:send|call|mail|deliver|submitt|shipp|bring|pay)ing(?! (?:is|was|costs?|about|regarding)\b)|you(?:'ll| will| should) (?:have(?! to| \w+e[dn]\b)|get|receive|hear)|(?:^|you can )expect (?:it|my|our|the)|will be (?:with you|in your inbox|on your desk))\b/;
+const THROUGH_OTHERS = new RegExp(
+  `\\b(?:my|our) (?:\\w+ )?(?:team|office|assistant|colleague) will${ADVERBS} ${DEED}\\b`,
+);
 
 /** Negation, and states and feelings, which are foreseen and not promised. */
 const NO_DEED =
   /^(?:not|never|no longer|hardly|need|want|know|understand|appreciate|miss|love|like|enjoy|regret|admit|bet|guess|assume|say(?: that|$)|lose|fail|end up|run (?:into|out)|encounter|hit|face|feel|wait|await|see(?: you|$)|have (?:a lot|more|less|no|time|trouble|problems?|fun)|be(?! (?:\w+ing|in touch|sure to|there|right back|(?:able|happy|glad) to)))\b/;
+const WHEREABOUTS =
+  /^(?:be (?:travell?ing|flying|leaving|working (?:from|remotely))|have (?:only )?(?:limited|little)|pass$|(?:the|an?|my|our|your) )/;
 const SHARED_FORECAST = /^(?:we|have to|see|get into|be (?:talking|seeing|getting))\b/;
 const DOUBT =
   /(?:\b(?:if|unless|whether|how|when|so that|hope|hopefully|afraid)|(?:\bdoubt|\bunlikely|(?:n't|\bnot|cannot) (?:\w+ )?(?:think|believe|sure|know|promise|guarantee|say))(?: that)?) $/;
@@ -39,13 +44,17 @@ function isFirm(clause: string, { index }: RegExpExecArray): boolean {
 export function promisesInEnglish(clause: string, saysWhen: () => boolean): boolean {
   const saysWill = [...clause.matchAll(WILL), ...clause.matchAll(CAN)].some((match) => {
     const rest = clause.slice(match.index + match[0].length);
-    const isForecast = NO_DEED.test(rest) || (match[1] === 'we' && SHARED_FORECAST.test(rest));
+    const isForecast =
+      NO_DEED.test(rest) ||
+      WHEREABOUTS.test(rest) ||
+      (match[1] === 'we' && SHARED_FORECAST.test(rest));
     return !isForecast && isFirm(clause, match);
   });
   return (
     saysWill ||
     WILL_WITHOUT_SUBJECT.test(clause) ||
     PLEDGE.test(clause) ||
+    THROUGH_OTHERS.test(clause) ||
     [...clause.matchAll(OFFER)].some((match) => isFirm(clause, match)) ||
     (ARRANGED.test(clause) && saysWhen())
   );

@@ -5,23 +5,24 @@ const NEAR_FUTURE = `\\b(?:je vais|nous allons|on va|je compte|nous comptons)(?:
 
 /** States, and verbs whose present tense ends like a future. */
 const NO_DEED =
-  '(?:ser|aur|pourr|devr|saur|verr|voudr|comprendr|regretter|attendr)(?:ai|ons|a)\\b|(?:(?:esp|pref|consid|sugg|g|recup|reit|op|adh)er|desir|(?:at|re)?tir|admir)ons\\b';
+  '(?:ser|aur|pourr|devr|saur|verr|voudr|comprendr|regretter|attendr|partir)(?:ai|ons|a)\\b|(?:(?:esp|pref|consid|sugg|g|recup|reit|op|adh)er|desir|(?:at|re)?tir|admir|rencontr|montr|(?:r|conc)?entr|enregistr|(?:de)?livr|(?:en)?cadr)ons\\b';
 const PLEDGES = [
   `${SUBJECT}${PRONOUNS}(?!${NO_DEED})\\w+(?:[eidtr]|[ei]v|clu)r(?:ai|ons|a)\\b`,
   `${NEAR_FUTURE}(?!etre|avoir|devoir|pouvoir|encore|super)\\w+(?:er|ir|re)\\b`,
   `${SUBJECT}${PRONOUNS}(?:promets|promettons|engage a|engageons a)\\b`,
   `${SUBJECT}(?:m'|nous |s')(?:en )?(?:occup|charg)(?:e|e?ons)\\b`,
   `${SUBJECT}${PRONOUNS}(?:tiens|tenons|tient) (?:au courant|informe)`,
+  `${SUBJECT}(?:reviens|revenons|revient) vers (?:vous|toi)$`,
 ].map((source) => new RegExp(source));
 const WILL_NOT_FAIL = /\b(?:je ne manquerai|nous ne manquerons) pas\b/;
 /** The present tense promises only together with a time to come. */
 const PRESENT = new RegExp(
-  `${SUBJECT}${PRONOUNS}(?:(?:r?envo[iy]|transmet|remet|r?appel|(?:re)?contact|prepar|regard|verifi|fai|revien|reven|repond|donn|livr|pai|pay|regl|sign|termin|finalis|fini|reli|partag|apport|ecri|pass|reserv|occup|(?:re)?di)[ltvs]?(?:e|s|t|ons|sons)?|peux|pouvons)\\b|\\b(?:vous|tu) ${PRONOUNS}(?:recevr|aur)(?:ez|as)\\b(?! besoin)`,
+  `${SUBJECT}${PRONOUNS}(?:(?:r?envo[iy]|transmet|remet|r?appel|(?:re)?contact|prepar|regard|verifi|fai|revien|reven|repond|donn|livr|pai|pay|regl|sign|termin|finalis|fini|reli|partag|apport|ecri|pass|reserv|occup|communiqu|adress|confirm(?=e (?:ca|cela)\\b)|(?:re)?di)[ltvs]?(?:e|s|t|ons|sons)?|peux|pouvons)\\b|\\b(?:vous|tu) ${PRONOUNS}(?:recevr|aur)(?:ez|as)\\b(?! besoin)`,
 );
 const SOON =
   /\b(?:bientot|des que|au plus vite|rapidement|tres vite|tout a l'heure|tout de suite|sous peu|plus tard|prochainement|sans faute)\b/;
 const NO_PROMISE =
-  /\b(?:ne |n'|pas\b|jamais|peut-etre|ci-joint|piece jointe|si (?:je|j'|nous|on)\b|doute que|espere que)/;
+  /\b(?:ne |n'|pas\b|jamais|peut-etre|ci-joint|piece jointe|si (?:je|j'|nous|on)\b|rappel(?:le|ons) qu\w*|(?:fais|faisons) suite|doute que|espere que)/;
 
 export function promisesInFrench(clause: string, saysWhen: () => boolean): boolean {
   if (WILL_NOT_FAIL.test(clause)) return true;

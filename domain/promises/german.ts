@@ -14,6 +14,7 @@ const PLEDGES = [
   `${firstPerson('meld')} (?:mich|uns)(?: (?:wieder|dann|dazu|nochmal))*(?: bei (?:ihnen|dir|euch))?$`,
   `${firstPerson('geb|sag|halt')}.* (?:bescheid|auf dem laufenden)`,
   `${firstPerson('reich|liefer')}.* nach$`,
+  '^(?:(?:das |klar |gerne? )?mache? ich(?: gerne?)?|wird (?:erledigt|gemacht))$',
 ].map((source) => new RegExp(source));
 /** The present tense promises only together with a time to come. */
 const PRESENT = new RegExp(
@@ -24,12 +25,17 @@ const SOON =
   /\b(?:gleich|spater|nachher|bald|demnachst|umgehend|zeitnah|sofort|in kurze|schnellstmoglich|wie moglich|nachsten tagen)\b/;
 const NO_PROMISE =
   /\b(?:nicht|nichts|nie|niemals|kein\w*|kaum|vielleicht|eventuell|hoffentlich|anbei|hiermit|heute wegen|im anhang|in der anlage)\b/;
+/** Set phrases that have a promising verb and a day, and promise nothing. */
+const IDIOM =
+  /\b(?:urlaub|ferien|feierabend|krank)$|\b(?:sehen (?:wir )?uns$|sehen (?:wir )?uns (?!.* an$)|frage (?:ich )?mich|schreibe (?:ich )?(?:ihnen|dir|euch) (?:wegen|bezuglich)|bestatigen? (?:ich |wir )?(?:ihnen |dir |gerne? )*(?:den|unseren) termin am)/;
 
 export function promisesInGerman(clause: string, saysWhen: () => boolean): boolean {
   if (NO_PROMISE.test(clause)) return false;
   return (
     (FUTURE.test(clause) && INFINITIVE.test(clause) && !NO_DEED.test(clause)) ||
     PLEDGES.some((pledge) => pledge.test(clause)) ||
-    ((PRESENT.test(clause) || OFFER.test(clause)) && (SOON.test(clause) || saysWhen()))
+    ((PRESENT.test(clause) || OFFER.test(clause)) &&
+      !IDIOM.test(clause) &&
+      (SOON.test(clause) || saysWhen()))
   );
 }

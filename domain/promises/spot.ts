@@ -21,13 +21,18 @@ const STATEMENT_BEFORE_QUESTION = /^(?:i|we|je?|nous|ich|wir)\b[^,;–—]*[,;�
 const REPORTED_SPEECH = /"[^"]*"|“[^”]*”|«[^»]*»|„[^“]*“/g;
 /** Dictated text has fillers, broken-off words and restarts. */
 const HESITATION = /\b(?:uh|um|uhm|erm|euh|ahm|you know|i mean)\b|[\w']*-(?= |$)/g;
+/** "I'm going to Paris" is a journey, which only the capital letter shows. */
+const JOURNEY = /\bgoing to(?= \p{Lu}\p{Ll})/gu;
+/** These open an answer without denying what follows. */
+const REASSURANCE = /^(?:pas de (?:soucis?|probleme)|keine? (?:problem|sorge|thema)) /;
 const CLAUSE = /.+?(?:[,;:()–—]|\b(?:but|mais|aber|sondern)\b|$)/gi;
 
 function plainWords(clause: string): string {
-  return foldText(clause)
+  return foldText(clause.replace(JOURNEY, 'off to'))
     .replace(HESITATION, '')
     .replace(/[^\w'-]+/g, ' ')
-    .trim();
+    .trim()
+    .replace(REASSURANCE, '');
 }
 
 function promiseIn(sentence: string): SpottedPromise | null {

@@ -1,24 +1,28 @@
 import { addLocalDays } from '../local-time';
 import {
-  addWorkingDays,
   comingWeekday,
   dateWithoutYear,
   endOfMonth,
   partsOf,
   realDate,
   weekdayNextWeek,
+  weekdayOfWeek,
 } from './calendar';
+import { LEAD, words, type DayRule } from './rule';
 
-export type DayRule = [RegExp, (today: string, groups: string[]) => string | null];
+/** A short form that is a word too counts only alone, or between "by" and a time or the end. */
+function abbreviated(forms: string): string {
+  return `(?<=^|\\b(?:by|on|next|until|bis|am|d'ici) )(?:${forms})(?=[.,!]|$| (?:\\d|at |um |morning|afternoon))`;
+}
 
 const WEEKDAYS = [
-  'monday|lundi|montag|^mon$',
-  'tuesday|mardi|dienstag|tues|(?<=^|by |on |next )tue',
-  'wednesday|mercredi|mittwoch|weds?',
-  'thursday|jeudi|donnerstag|thu(?:rs?)?',
-  'friday|vendredi|freitag|fri',
-  'saturday|samedi|samstag|sonnabend|^sat$',
-  'sunday|dimanche|sonntag|^sun$',
+  `monday|lundi|montag|${abbreviated('mon|lun|mo')}`,
+  `tuesday|mardi|dienstag|tues|(?<=^|by |on |next )tue|${abbreviated('di')}`,
+  `wednesday|mercredi|mittwoch|weds?|${abbreviated('mer|mi')}`,
+  `thursday|jeudi|donnerstag|thu(?:rs?)?|${abbreviated('jeu|do')}`,
+  `friday|vendredi|freitag|fri|${abbreviated('ven|fr')}`,
+  `saturday|samedi|samstag|sonnabend|${abbreviated('sat|sa')}`,
+  `sunday|dimanche|sonntag|${abbreviated('sun|dim|so')}`,
 ];
 const MONTHS = 'jan fe[bv] mar a[pv]r ma[iy] jui?n jui?l a(?:ug|ou) sep o[ck]t nov de[cz]'.split(
   ' ',
@@ -31,27 +35,11 @@ const NEXT_WEEK = `(?:next week|(?:la )?semaine prochaine|${NEXT} woche)`;
 const END =
   '(?:end of(?: the| this)?|fin(?: du| de la| de| d.| de l.)?|ende(?: des| der| diese[rs])?) ?';
 const DAY_PART = '(?:morgen|vormittag|mittag|nachmittag|abend)?';
-/** Bare numbers are dates only on their own or after a word that announces one. */
-const LEAD =
-  "(?<=^|\\b(?:by|on|before|until|due|le|au|d'ici|bis|zum|am|dem|den|\\w+(?:day|di|tag|woch),?) )";
+const WEEKS = '(an?|one|two|three|four|\\d) weeks?';
+const COUNTS = ['one', 'two', 'three', 'four'];
 
-function words(source: string): RegExp {
-  return new RegExp(`\\b(?:${source})(?![\\w'])`);
-}
-
-function numericDate(today: string, day = '', month = '', year?: string): string | null {
-  if (!year) return dateWithoutYear(Number(month), Number(day), today);
-  return realDate(Number(year.padStart(4, '20')), Number(month), Number(day));
-}
-
-/** 1/2 is read both ways round. Promises are for soon, so the next one to come is meant. */
-function slashedDate(today: string, [first, second, year]: string[]): string | null {
-  const readings = [
-    numericDate(today, first, second, year),
-    numericDate(today, second, first, year),
-  ];
-  const dates = readings.filter((date) => date !== null).sort();
-  return dates.find((date) => date >= today) ?? dates.at(-1) ?? null;
+function weeksAfter(date: string, count = ''): string {
+  return addLocalDays(date, 7 * (Number(count) || COUNTS.indexOf(count) + 1 || 1));
 }
 
 function dayOfMonth(today: string, groups: string[]): string | null {
@@ -59,22 +47,6 @@ function dayOfMonth(today: string, groups: string[]): string | null {
   const { year, month } = partsOf(endOfMonth(today, day < partsOf(today).day ? 1 : 0));
   return realDate(year, month, day);
 }
-
-export const numericRules: DayRule[] = [
-  [
-    words('(\\d\\d?) (?:(?:business|working) days?|jours? ouvr\\w+|(?:werk|arbeits)tag\\w*)'),
-    (today, [count]) => addWorkingDays(today, Number(count)),
-  ],
-  [
-    /\b(\d{4})-(\d\d)-(\d\d)\b/,
-    (today, [year, month, day]) => numericDate(today, day, month, year),
-  ],
-  [
-    new RegExp(`${LEAD}(\\d\\d?)\\. ?(\\d\\d?)(?!\\d| ?(?:uhr|[ap]m|%))(?:\\.(\\d{4}|\\d\\d)?)?`),
-    (today, groups) => numericDate(today, ...groups),
-  ],
-  [words(`${LEAD}(\\d\\d?)/(\\d\\d?)(?:/(\\d{4}|\\d\\d))?`), slashedDate],
-];
 
 /** Days that chrono-node misreads or lacks, in folded text. The first rule that matches decides. */
 export const spokenRules: DayRule[] = [
@@ -85,6 +57,14 @@ export const spokenRules: DayRule[] = [
     ),
     dayOfMonth,
   ],
+  [words(`${WEEKS} (?:from now|(?:from )?today)`), (today, [count]) => weeksAfter(today, count)],
+  ...WEEKDAYS.map((name, weekday): DayRule => [
+    words(`${WEEKS} (?:from|on) (?:${name})`),
+    (today, [count]) => weeksAfter(comingWeekday(weekday, today), count),
+  ]),
+  [words('(?:with)?in a fortnight'), (today) => addLocalDays(today, 14)],
+  [words('sous huitaine'), (today) => addLocalDays(today, 8)],
+  [words("sous quinzaine|(?:dans|sous|d'ici) quinze jours"), (today) => addLocalDays(today, 15)],
   ...WEEKDAYS.map((name, weekday): DayRule => [
     words(
       `(?:next|nachste[nr]?|${NEXT_WEEK},?(?: on| am)?) (?:${name})|(?:${name}) (?:prochain|(?:of |de |der )?${NEXT_WEEK})`,
@@ -98,8 +78,18 @@ export const spokenRules: DayRule[] = [
     (today) => comingWeekday(weekday, today),
   ]),
   [
-    words('tomorrow|tmrw|demain|(?<!(?:guten|heute|am|jeden) )morgen'),
+    words('tomorrow|tmrw|demain|(?<!(?:guten|schonen|heute|am|jeden|gestern) )morgen'),
     (today) => addLocalDays(today, 1),
+  ],
+  [
+    words('week after next|ue?bernachste[nr]? woche'),
+    (today) => weeksAfter(weekdayNextWeek(FRIDAY, today)),
+  ],
+  [
+    words(
+      '(?:[kc]w|kalenderwoche|(?<=^|in |en |of |by |la )(?:week|semaine)) ?(5[0-3]|[1-4]\\d|0?[1-9])',
+    ),
+    (today, [week]) => weekdayOfWeek(FRIDAY, Number(week), today),
   ],
   [
     words(`(?:early|(?:start|beginning) of|debut de|anfang(?: der)?) ${NEXT_WEEK}`),
@@ -133,16 +123,33 @@ export const spokenRules: DayRule[] = [
     (today) => endOfMonth(today, (12 - partsOf(today).month) % 3),
   ],
   [
+    words(`(?:${END}|^|by |in )q([1-4])`),
+    (today, [quarter]) => endOfMonth(today, (3 * Number(quarter) + 12 - partsOf(today).month) % 12),
+  ],
+  [
     words(`${END}(?:year|annee|jahres)|year[- ]end|jahresende`),
     (today) => endOfMonth(today, 12 - partsOf(today).month),
   ],
-  ...MONTHS.map((name, index): DayRule => [
-    words(`${END}${name}${MONTH_ENDING}`),
-    (today) => endOfMonth(today, (index + 13 - partsOf(today).month) % 12),
-  ]),
+  ...MONTHS.flatMap((stem, index): DayRule[] => {
+    const month = stem + MONTH_ENDING;
+    return [
+      [
+        words(`(?:mid|middle of|mi|mitte)[ -]${month}`),
+        (today) => dateWithoutYear(index + 1, 15, today),
+      ],
+      [
+        words(`(?:early|(?:start|beginning) of|debut|anfang) ${month}`),
+        (today) => dateWithoutYear(index + 1, 7, today),
+      ],
+      [
+        words(`${END}${month}|(?:^|(?:in|by|en|d'ici|im|bis) )(?!jan\\b)${month}(?=[.,!]|$)`),
+        (today) => endOfMonth(today, (index + 13 - partsOf(today).month) % 12),
+      ],
+    ];
+  }),
   [
     words(
-      `(?:later )?today|tonight|this (?:afternoon|evening)|eod|cob|close of business|${END}(?:day|journee|tages)|aujourd'hui|ce soir|cet apres-midi|dans la journee|heute`,
+      `(?:later )?today|tonight|this (?:morning|afternoon|evening)|eod|cob|close of business|${END}(?:day|journee|tages)|aujourd'hui|ce (?:matin|soir)|cet apres-midi|dans la journee|heute`,
     ),
     (today) => today,
   ],
