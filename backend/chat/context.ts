@@ -2,10 +2,11 @@ import { languageNames } from '@/constants/locales';
 import { formatterFor } from '@/domain/format';
 import type { ChatMessage } from '@/types/chat-message';
 
+import { isWithheld } from '../model/private-mail';
 import { relevantPassages } from '../model/relevance';
+import { findAll } from '../records/found';
 import type { UserScope } from '../records/user-scope';
 import { factsAbout } from './facts';
-import { findAll, withoutPrivate } from './found';
 import type { ShownRecords } from './shown-records';
 import { historyForPrompt, readHistory, type EarlierMessage, type Turn } from './turn';
 
@@ -65,14 +66,14 @@ export async function gatherContext(turn: Turn, shown: ShownRecords): Promise<Qu
 async function withoutWithdrawn(user: UserScope, history: ChatMessage[]): Promise<ChatMessage[]> {
   const stands = await Promise.all(
     history.map(async ({ citations }) => {
-      const sources = citations.filter(({ collection }) =>
-        ['facts', 'messages'].includes(collection),
+      const facts = citations
+        .filter(({ collection }) => collection === 'facts')
+        .map(({ id }) => id);
+      const standing = (await user.getMany('facts', facts)).filter(
+        ({ markedWrong, userCorrected }) => !markedWrong && !userCorrected,
       );
-      const standing = (await withoutPrivate(user, await findAll(user, sources))).filter(
-        ({ collection, record }) =>
-          collection !== 'facts' || !(record.markedWrong || record.userCorrected),
-      );
-      return standing.length === sources.length;
+      const withheld = await Promise.all(citations.map((source) => isWithheld(user, source)));
+      return standing.length === facts.length && !withheld.includes(true);
     }),
   );
   return history.filter((_, index) => stands[index]);

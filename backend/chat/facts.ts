@@ -3,8 +3,8 @@ import type { Locale } from '@/constants/locales';
 import { keyWordsOf } from '../model/relevance';
 import type { InferredFact } from '../facts/learn';
 import { factsForPrompt } from '../facts/for-prompt';
+import { findAll, type Found } from '../records/found';
 import type { UserScope } from '../records/user-scope';
-import { findAll, type Found } from './found';
 import type { ShownRecords } from './shown-records';
 
 const MOST_FACTS = 8;

@@ -5,8 +5,8 @@ import { resolveDueDate } from '@/domain/due-dates/resolve';
 import { foldText } from '@/domain/fold-text';
 import type { Proposal } from '@/types/chat-action';
 
+import type { Found } from '../records/found';
 import type { Wish } from './answer-schema';
-import type { Found } from './found';
 import type { ShownRecords } from './shown-records';
 
 interface Grounds {

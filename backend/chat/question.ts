@@ -14,9 +14,9 @@ import {
 } from '@/types/chat-message';
 import { recordId, sourceRefSchema, type SourceRef } from '@/types/common';
 
+import { isWithheld } from '../model/private-mail';
 import type { UserScope } from '../records/user-scope';
 import { readAttachment } from './attachment';
-import { foundIn, withoutPrivate } from './found';
 
 export const questionSchema = z.object({
   /** Chosen by the app. Asking under the same id again only retries a reply that failed. */
@@ -98,7 +98,6 @@ async function readQuestion(
 async function cite(user: UserScope, { collection, id }: SourceRef): Promise<Citation | null> {
   const record = await user.get(collection, id);
   if (!record) return null;
-  if ((await withoutPrivate(user, foundIn(collection, [record]))).length === 0)
-    throw new AppError('chat.privateRecord');
+  if (await isWithheld(user, { collection, id })) throw new AppError('chat.privateRecord');
   return { collection, id, label: labelOf(collection, record) };
 }

@@ -7,7 +7,7 @@ import { noteText } from '@/domain/notes/plain-text';
 import { watchedEvidence } from '@/domain/scenarios/evidence';
 
 import { relevantPassages } from '../model/relevance';
-import type { Found } from './found';
+import type { Found } from '../records/found';
 
 /** What the model is told of a record. */
 export interface RecordView {

@@ -1,8 +1,9 @@
 import { labelOf } from '@/domain/chat/labels';
 import type { Citation } from '@/types/chat-message';
 
+import { withoutPrivate } from '../model/private-mail';
+import { type Found } from '../records/found';
 import type { UserScope } from '../records/user-scope';
-import { withoutPrivate, type Found } from './found';
 import { viewOf, type RecordView } from './record-view';
 
 /** These bound a prompt, however large the account. */

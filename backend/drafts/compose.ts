@@ -9,6 +9,7 @@ import type { NewRecord } from '@/types/records';
 
 import { factsForPrompt } from '../facts/for-prompt';
 import { askModel } from '../model/client';
+import { isWithheld } from '../model/private-mail';
 import type { UserScope } from '../records/user-scope';
 import { mannerWith } from './manner';
 import { occasionOf, type Occasion } from './occasion';
@@ -35,14 +36,13 @@ async function recentMail(user: UserScope, { parent, toEmail }: Occasion): Promi
 /** Null when the model fails, or may not see this correspondence. */
 async function modelWording(
   user: UserScope,
-  { why, parent, contact, toName, toEmail }: Occasion,
+  { why, contact, toName, toEmail }: Occasion,
   manner: Manner,
   earlier: Message[],
-  wish = '',
+  { source, about: wish = '' }: DraftRequest,
 ): Promise<Wording | null> {
   const { profile } = user;
-  if (isPrivateAddress(toEmail, profile) || (parent && !mayReachModel(parent, profile)))
-    return null;
+  if (isPrivateAddress(toEmail, profile) || (await isWithheld(user, source))) return null;
   const { longDate } = formatterFor(manner.language, profile.timezone);
   const task = draftTask({
     ...manner,
@@ -101,7 +101,7 @@ export async function composeDraft(
   );
   const [{ accountId, fromEmail }, worded] = await Promise.all([
     senderFor(user, earlier[0]?.accountId),
-    modelWording(user, occasion, manner, earlier, request.about),
+    modelWording(user, occasion, manner, earlier, request),
   ]);
   const { subject, body } = worded ?? templateWording(occasion.why, occasion.toName, manner);
   return {

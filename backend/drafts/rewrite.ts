@@ -1,9 +1,9 @@
 import { AppError } from '@/domain/app-error';
 import { isUndecided } from '@/domain/drafts/approval';
-import { mayReachModel } from '@/domain/mail/private-domains';
 import type { RewriteStyle } from '@/types/draft';
 
 import { askModel } from '../model/client';
+import { isWithheld } from '../model/private-mail';
 import type { UserScope } from '../records/user-scope';
 import { withoutSignature, withSignature } from './signature';
 import { rewriteTask } from './tasks';
@@ -16,7 +16,7 @@ export async function rewriteDraft(
 ): Promise<string> {
   const draft = await user.require('drafts', id);
   if (!isUndecided(draft)) throw new AppError('drafts.errors.decided');
-  if (!mayReachModel({ ...draft, to: [draft.toEmail], replyTo: null }, user.profile))
+  if (await isWithheld(user, { collection: 'drafts', id }))
     throw new AppError('drafts.errors.private');
   const body = withoutSignature(draft.body, user.profile);
   if (!body) throw new AppError('drafts.errors.empty');

@@ -1,6 +1,7 @@
 import { chunk } from '@/domain/lists';
 import type { Fact } from '@/types/fact';
 
+import { withoutPrivate } from '../model/private-mail';
 import type { UserScope } from '../records/user-scope';
 
 const VALUES_PER_QUERY = 30;
@@ -19,7 +20,7 @@ export async function factsForPrompt(
     ),
     user.list('facts', (all) => all.where('subjectContactId', '==', null)),
   ]);
-  return found
+  const best = found
     .flat()
     .filter(({ markedWrong }) => !markedWrong)
     .sort(
@@ -29,10 +30,12 @@ export async function factsForPrompt(
         b.confidence - a.confidence,
     )
     .slice(0, MOST_FACTS)
-    .map(({ id, subjectContactId, statement, userCorrected }) => ({
-      id,
-      subjectContactId,
-      statement,
-      userCorrected,
-    }));
+    .map((record) => ({ collection: 'facts' as const, record }));
+  const allowed = await withoutPrivate(user, best);
+  return allowed.map(({ record: { id, subjectContactId, statement, userCorrected } }) => ({
+    id,
+    subjectContactId,
+    statement,
+    userCorrected,
+  }));
 }

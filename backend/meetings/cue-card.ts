@@ -1,12 +1,12 @@
 import { AppError } from '@/domain/app-error';
 import { localDateOf } from '@/domain/local-time';
-import { mayReachModel } from '@/domain/mail/private-domains';
 import { meetingDate } from '@/domain/meetings';
 import type { CueCard, CueLine } from '@/types/cue-card';
 
 import { inTurn } from '../in-turn';
 import { derivedId } from '../keys';
 import { askModel } from '../model/client';
+import { isWithheld } from '../model/private-mail';
 import type { UserScope } from '../records/user-scope';
 import { backgroundOf } from './background';
 import { recordLines, shortened } from './cue-lines';
@@ -39,8 +39,8 @@ export function refreshCueCard(user: UserScope, meetingId: string): Promise<CueC
     const meeting = await user.require('meetings', meetingId);
     const background = await backgroundOf(user, meeting);
     const lines = recordLines(background, user.t);
-    const withheld = background.messages.filter((message) => !mayReachModel(message, user.profile));
-    const cited = lines.filter(({ source }) => !withheld.some(({ id }) => id === source.id));
+    const withheld = await Promise.all(lines.map(({ source }) => isWithheld(user, source)));
+    const cited = lines.filter((_, index) => !withheld[index]);
     const data: CueCardData = {
       locale,
       meeting: { title: meeting.title, date: meetingDate(meeting, timezone) },

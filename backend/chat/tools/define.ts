@@ -3,8 +3,8 @@ import type { z } from 'zod';
 
 import type { CollectionName } from '@/constants/collections';
 
+import { foundIn, type Found } from '../../records/found';
 import type { UserScope } from '../../records/user-scope';
-import { foundIn, type Found } from '../found';
 
 export const MOST_RESULTS = 12;
 

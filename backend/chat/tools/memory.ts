@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import type { CollectionName } from '@/constants/collections';
 
+import type { Found } from '../../records/found';
 import type { UserScope } from '../../records/user-scope';
 import { searchMemory } from '../../search/search';
-import type { Found } from '../found';
 import { defineTool, MOST_RESULTS, type ChatTool } from './define';
 
 export async function search(

@@ -5,9 +5,9 @@ import { addLocalDays, startOfLocalDay } from '@/domain/local-time';
 import type { Contact } from '@/types/contact';
 
 import { quietContacts } from '../../contacts/lookup';
+import { foundIn, type Found } from '../../records/found';
 import type { UserScope } from '../../records/user-scope';
 import { factsAbout } from '../facts';
-import { foundIn, type Found } from '../found';
 import { defineTool, firstOf, MOST_RESULTS } from './define';
 import { search } from './memory';
 import { OPEN_STATUSES } from './promises';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
+import { foundIn } from '../../records/found';
 import { recentStories } from '../../scenarios/recent-signals';
-import { foundIn } from '../found';
 import { defineTool, firstOf, MOST_RESULTS } from './define';
 
 export const listNews = defineTool(
