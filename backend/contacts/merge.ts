@@ -2,6 +2,7 @@ import { AppError } from '@/domain/app-error';
 import { mergedFields } from '@/domain/contacts/merge';
 import { contactSchema } from '@/types/contact';
 
+import { putTraces, readTraces } from '../facts/traces';
 import type { UserScope } from '../records/user-scope';
 
 /** Every field that names a contact. */
@@ -31,6 +32,12 @@ export function mergeContacts(user: UserScope, keptId: string, duplicateId: stri
         ),
       ),
     );
+    // Without the duplicate's traces, the facts that the user deleted there would be learned again.
+    const traces = await Promise.all(
+      [keptId, duplicateId].map((id) => readTraces(transaction, id)),
+    );
+    putTraces(transaction, keptId, traces.flat());
+
     REFERENCES.forEach(([collection, field], index) => {
       for (const document of referring[index]?.docs ?? []) {
         const before = document.get(field) as string | string[];

@@ -5,7 +5,7 @@ import { FACT_CHARACTERS, inferredFactSchema, type InferredFact } from '@/types/
 import { inTurn } from '../in-turn';
 import { derivedId } from '../keys';
 import type { UserScope } from '../records/user-scope';
-import { isSameFact, traceFact, type Trace } from './traces';
+import { isSameFact, putTraces, readTraces, traceFact } from './traces';
 
 const MOST_PER_SOURCE = 30;
 const MOST_PER_PERSON = 60;
@@ -43,12 +43,11 @@ function learnAbout(
   facts: InferredFact[],
   source: SourceRef,
 ): Promise<void> {
-  const document = user.privateCollection('factTraces').doc(contactId ?? user.uid);
+  const subjectId = contactId ?? user.uid;
   return user.transact(async (transaction) => {
     const subject = contactId ? await transaction.get('contacts', contactId) : user.profile;
     if (!subject) return;
-    const stored = await transaction.firestore.get(document);
-    const traces = (stored.get('traces') ?? []) as (Trace & { id: string })[];
+    const traces = await readTraces(transaction, subjectId);
     const known = await transaction.list('facts', (all) =>
       all.where('subjectContactId', '==', contactId),
     );
@@ -77,6 +76,6 @@ function learnAbout(
         createdAt: user.server.now(),
       });
     }
-    if (traces.length > tracedBefore) transaction.firestore.set(document, { traces });
+    if (traces.length > tracedBefore) putTraces(transaction, subjectId, traces);
   });
 }

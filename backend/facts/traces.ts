@@ -2,6 +2,7 @@ import { foldText } from '@/domain/fold-text';
 import type { InferredFact } from '@/types/fact';
 
 import { sign } from '../keys';
+import type { RecordTransaction } from '../records/transaction';
 import type { UserScope } from '../records/user-scope';
 
 /**
@@ -13,6 +14,7 @@ export interface Trace {
   words: string[];
 }
 
+const TRACES = 'factTraces';
 const STEM_LETTERS = 5;
 const SHARED_WORDS_TO_MATCH = 0.6;
 const FILLERS = new Set(
@@ -52,4 +54,23 @@ function sharedWords(a: Trace, b: Trace): number {
 
 function sharesAll(a: Trace, b: Trace): boolean {
   return sharedWords(a, b) === Math.max(a.words.length, b.words.length);
+}
+
+type StoredTrace = Trace & { id: string };
+
+/** The traces of every fact that was ever stored on a contact or, under their own id, the user. */
+export async function readTraces(
+  transaction: RecordTransaction,
+  subjectId: string,
+): Promise<StoredTrace[]> {
+  const document = transaction.privateCollection(TRACES).doc(subjectId);
+  return ((await transaction.firestore.get(document)).get('traces') ?? []) as StoredTrace[];
+}
+
+export function putTraces(
+  transaction: RecordTransaction,
+  subjectId: string,
+  traces: StoredTrace[],
+): void {
+  transaction.firestore.set(transaction.privateCollection(TRACES).doc(subjectId), { traces });
 }

@@ -1,5 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
 
+import { mergeContacts } from '@/backend/contacts/merge';
 import { factsForPrompt } from '@/backend/facts/for-prompt';
 import { learnFacts } from '@/backend/facts/learn';
 
@@ -56,4 +57,14 @@ test.each([
   expect(await told()).toEqual(expected);
   const traces = await user.privateCollection('factTraces').doc('amira').get();
   expect(JSON.stringify(traces.data())).not.toMatch(/helva|sail/i);
+});
+
+test('a deletion still holds once the contact is merged into another', async () => {
+  await user.put('contacts', 'twin', { name: 'Amira H.' });
+  await learn('Amira enjoys sailing.', 'other', 'twin');
+  const [{ id }] = await user.list('facts');
+  await user.transact((transaction) => transaction.remove('facts', id));
+  await mergeContacts(user, 'amira', 'twin');
+  await learn('Amira enjoys sailing.');
+  expect(await told()).toEqual([]);
 });
