@@ -1,7 +1,7 @@
 import { createTransport } from 'nodemailer';
 
 import { AppError } from '@/domain/app-error';
-import { oneLine } from '@/domain/drafts/approval';
+import { isClosed, oneLine } from '@/domain/drafts/approval';
 import { domainOf } from '@/domain/mail/private-domains';
 import type { Draft } from '@/types/draft';
 
@@ -55,6 +55,9 @@ function reachedRecipient({ toEmail }: Draft, outcome: Outcome): boolean {
 
 function settle(user: UserScope, draft: Draft, outcome: Outcome): Promise<void> {
   return user.transact(async (transaction) => {
+    // A worker that was given up for dead must not undo what the user has decided since.
+    const current = await transaction.require('drafts', draft.id);
+    if (current.approvals !== draft.approvals || isClosed(current)) return;
     if (draft.source?.collection === 'commitments' && reachedRecipient(draft, outcome)) {
       const commitment = await transaction.get('commitments', draft.source.id);
       if (commitment?.status === 'open')

@@ -275,3 +275,21 @@ test("nobody can approve another user's draft", async () => {
     refusal('errors.notFound'),
   );
 });
+
+test('a worker that was given up for dead cannot reopen a draft that has since been sent', async () => {
+  const held = [];
+  const { clock, runDueJobs, caught, chase, approve, draft } = await createKeeper({
+    smtp: { onRcptTo: (_address, _session, done) => held.push(done) > 1 && done() },
+  });
+  const id = await chase();
+  const late = approve(id);
+  await expect.poll(() => held).toHaveLength(1);
+  clock.now += LEASE_MS;
+  await runDueJobs();
+  await approve(id);
+
+  held[0](smtpError(450, 'Try again later'));
+  await late;
+  expect(await draft(id)).toMatchObject({ status: 'sent' });
+  expect(caught).toHaveLength(1);
+});
