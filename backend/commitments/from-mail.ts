@@ -130,7 +130,13 @@ export async function suggestFromMail(
     WRITES_PER_TRANSACTION,
   )) {
     await user.transact(async (transaction) => {
-      for (const one of await notYetSuggested(transaction, batch))
+      // The mailbox may have been disconnected while the model was reading.
+      const linked = await transaction.getMany(
+        'accounts',
+        batch.map(({ mail }) => mail.accountId),
+      );
+      const wanted = batch.filter(({ accountId }) => linked.some(({ id }) => id === accountId));
+      for (const one of await notYetSuggested(transaction, wanted))
         transaction.put('suggestions', one.id, one);
     });
   }

@@ -10,8 +10,14 @@ const mails = (count, text, name = 'mail') =>
   Array.from({ length: count }, (_, index) => mailRecord(`${name}-${index}`, { text }));
 const smallTalk = mails(9, 'Thanks, that was useful.', 'talk');
 
+async function withMailbox(options) {
+  const keeper = await createKeeper(options);
+  await keeper.user.put('accounts', 'mailbox', { kind: 'email', label: '', status: 'connected' });
+  return keeper;
+}
+
 test('promises in sent and received mail become suggestions, dated from their writing', async () => {
-  const { user } = await createKeeper();
+  const { user } = await withMailbox();
   await suggestFromMail(user, [
     mailRecord('received', { text: 'Bonjour,\n\nJe vous enverrai le budget demain.' }),
     mailRecord('sent', {
@@ -50,7 +56,7 @@ test('promises in sent and received mail become suggestions, dated from their wr
 });
 
 test('a dismissed suggestion never returns, even from a mailbox that was linked again', async () => {
-  const { user } = await createKeeper();
+  const { user } = await withMailbox();
   const mail = mailRecord('first', { text: PROMISE });
   await suggestFromMail(user, [mail]);
   const [{ id }] = await user.list('suggestions');
@@ -61,7 +67,7 @@ test('a dismissed suggestion never returns, even from a mailbox that was linked 
 
 test("the model confirms and words promises, and learns only of the mail's writer", async () => {
   const fact = { topic: 'other', confidence: 80 };
-  const { user } = await createKeeper({
+  const { user } = await withMailbox({
     answers: {
       mail_promises: () => ({
         promises: [
@@ -85,22 +91,31 @@ test("the model confirms and words promises, and learns only of the mail's write
 });
 
 test("when the model answers nonsense, the spotter's suggestion stands", async () => {
-  const { user, model } = await createKeeper({ answers: { mail_promises: () => 'nonsense' } });
+  const { user, model } = await withMailbox({ answers: { mail_promises: () => 'nonsense' } });
   await suggestFromMail(user, [...mails(1, PROMISE), ...smallTalk]);
   expect(model.requests).toHaveLength(1);
   expect(await user.list('suggestions')).toMatchObject([{ status: 'open', quote: PROMISE }]);
 });
 
 test('at most one mail in five reaches the model, even when each holds a promise', async () => {
-  const { user, model } = await createKeeper();
+  const { user, model } = await withMailbox();
   for (const batch of ['a', 'b', 'c']) await suggestFromMail(user, mails(7, PROMISE, batch));
   expect(model.requests).toHaveLength(4);
   expect(await user.list('suggestions')).toHaveLength(21);
 });
 
 test('mail of a private domain is read by the spotter alone', async () => {
-  const { user, model } = await createKeeper({ profile: { privateDomains: ['example.org'] } });
+  const { user, model } = await withMailbox({ profile: { privateDomains: ['example.org'] } });
   await suggestFromMail(user, [...mails(1, PROMISE), ...smallTalk]);
   expect(model.requests).toEqual([]);
   expect(await user.list('suggestions')).toHaveLength(1);
+});
+
+test('nothing is suggested from a mailbox that was disconnected while the model read', async () => {
+  const { user, api, model } = await withMailbox({
+    answers: { mail_promises: () => api.accounts.disconnect({ accountId: 'mailbox' }) },
+  });
+  await suggestFromMail(user, [...smallTalk, ...mails(1, PROMISE)]);
+  expect(model.requests).toHaveLength(1);
+  expect(await user.list('suggestions')).toEqual([]);
 });

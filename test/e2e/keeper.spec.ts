@@ -78,6 +78,7 @@ test('done, delete and snooze take a commitment off the list, and can be undone'
 });
 
 test('a promise found in mail is tracked or dismissed', async ({ page, user, open }) => {
+  await user.put('accounts', 'mailbox', { kind: 'email', label: '', status: 'connected' });
   await suggestFromMail(user, [
     mailRecord('newer', { text: "I'll send the signed budget tomorrow.", receivedAt: Date.now() }),
     mailRecord('older', { text: 'Ich melde mich bald.', receivedAt: Date.now() - DAY }),
