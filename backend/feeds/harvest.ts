@@ -9,7 +9,7 @@ import { derivedId } from '../keys';
 import { logFailure } from '../log';
 import type { UserScope } from '../records/user-scope';
 import { download, feedIn, type FetchedFeed } from './download';
-import { matchingItems, nameOf } from './items';
+import { matchingItems, nameOf, type Item } from './items';
 import { nextFailure, type Source, type SourceState } from './sources';
 
 export interface SyncOptions {
@@ -70,10 +70,7 @@ async function changesIn(
   const now = user.server.now();
   const items = matchingItems(fetched.document.entries, feed.keywords, source.document.id);
   const before = JSON.parse(state.fingerprints) as Record<string, string>;
-  // Some feeds stamp every item anew at each request, so a date alone is no change.
-  const fingerprints = Object.fromEntries(
-    items.map(({ id, publishedAt: _, ...rest }) => [id, derivedId(JSON.stringify(rest)).slice(-8)]),
-  );
+  const fingerprints = Object.fromEntries(items.map((item) => [item.id, fingerprintOf(item)]));
   const changed = items.filter(({ id }) => before[id] !== fingerprints[id]);
   const mayBeStored = state.keywords ? changed.map(({ id }) => id) : [];
   const stored = new Map((await user.getMany('signals', mayBeStored)).map((old) => [old.id, old]));
@@ -97,7 +94,7 @@ async function changesIn(
   });
   const isRoutine = isDeepStrictEqual(state.keywords, feed.keywords);
   const isUrgent = ({ id, priority }: SignalItem): boolean =>
-    isRoutine && priority === 'high' && (!before[id] || stored.get(id)?.priority === 'low');
+    isRoutine && priority === 'high' && !before[id]?.startsWith('high');
   return {
     source,
     signals,
@@ -111,6 +108,11 @@ async function changesIn(
       failure: null,
     },
   };
+}
+
+/** Some feeds stamp every item anew at each request, so a date alone is no change. */
+function fingerprintOf({ publishedAt: _, ...item }: Item): string {
+  return `${item.priority} ${derivedId(JSON.stringify(item)).slice(-8)}`;
 }
 
 function validatorsOf({ headers }: DialResponse): Record<string, string> {
