@@ -2,6 +2,7 @@ import { createTransport, type Transporter } from 'nodemailer';
 
 import { SECOND } from '@/constants/time';
 
+import { timedSocket } from './dialler/timed-socket';
 import type { Settings } from './settings';
 
 const SAFE_DEFAULTS = {
@@ -11,15 +12,14 @@ const SAFE_DEFAULTS = {
   socketTimeout: 60 * SECOND,
 };
 
-/** The deployment's SMTP address, with our defaults for the options that it does not give. */
-export function deploymentSmtpUrl(settings: Settings): string {
+/** For one mail through the deployment's server, with our defaults for what its address leaves out. */
+export function deploymentTransport(settings: Settings): Transporter {
   const url = new URL(settings.SMTP_URL);
   for (const [option, value] of Object.entries(SAFE_DEFAULTS)) {
     if (!url.searchParams.has(option)) url.searchParams.set(option, String(value));
   }
-  return url.href;
-}
-
-export function deploymentTransport(settings: Settings): Transporter {
-  return createTransport(deploymentSmtpUrl(settings));
+  // A pool may send a mail again by itself when its connection drops.
+  url.searchParams.delete('pool');
+  const socket = timedSocket(2 * Number(url.searchParams.get('socketTimeout')));
+  return createTransport({ url: url.href, socket });
 }

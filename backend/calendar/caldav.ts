@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { calendarQuery, propfind, type DAVResponse } from 'tsdav';
 
 import { AppError } from '@/domain/app-error';
@@ -11,6 +12,7 @@ import { calendarLimits } from './limits';
 
 type Props = NonNullable<DAVResponse['props']>;
 
+const CALENDARS_AT_ONCE = 4;
 const DISCOVERY = {
   'd:resourcetype': {},
   'd:current-user-principal': {},
@@ -30,6 +32,9 @@ function holdsEvents({ resourcetype, supportedCalendarComponentSet: kinds }: Pro
 
 /** Reads a CalDAV account, with every request going through the guarded dialler. */
 export class CalDav {
+  /** One budget for all its calendars, since other users' work shares the memory. */
+  private bytesLeft: number = calendarLimits.bytes;
+
   constructor(
     private readonly policy: AddressPolicy,
     private readonly login: CalendarLogin,
@@ -48,11 +53,14 @@ export class CalDav {
       'comp-filter': { _attributes: { name: 'VCALENDAR' }, 'comp-filter': events },
     };
     const props = { 'c:calendar-data': {} };
+    const limit = pLimit(CALENDARS_AT_ONCE);
     const answers = await Promise.all(
       (await this.calendars()).map((url) =>
-        calendarQuery({ url, props, filters, depth: '1', fetch: this.fetch }).catch((error) => {
-          throw error instanceof AppError ? error : new AppError('calendar.errors.server');
-        }),
+        limit(calendarQuery, { url, props, filters, depth: '1', fetch: this.fetch }).catch(
+          (error) => {
+            throw error instanceof AppError ? error : new AppError('calendar.errors.server');
+          },
+        ),
       ),
     );
     return answers.flat().flatMap((answer) => textOf(answer.props?.calendarData) ?? []);
@@ -118,13 +126,15 @@ export class CalDav {
     return response;
   }
 
-  private send(url: string, { method, headers, body }: RequestInit): Promise<DialResponse> {
-    return dial(this.policy, {
+  private async send(url: string, { method, headers, body }: RequestInit): Promise<DialResponse> {
+    const response = await dial(this.policy, {
       url,
       method,
       headers: Object.fromEntries(new Headers(headers)),
       body: body as string | undefined,
-      maxBytes: calendarLimits.bytes,
+      maxBytes: Math.max(this.bytesLeft, 1),
     });
+    this.bytesLeft -= response.body.length;
+    return response;
   }
 }

@@ -2,7 +2,7 @@ import { createTransport, type Transporter } from 'nodemailer';
 
 import type { Draft } from '@/types/draft';
 
-import { deploymentSmtpUrl } from '../deployment-mail';
+import { deploymentTransport } from '../deployment-mail';
 import { fileInSent, sendingAccount, smtpOptionsFor } from '../mailbox/outgoing';
 import type { UserScope } from '../records/user-scope';
 
@@ -23,13 +23,10 @@ export async function senderFor(user: UserScope, preferredId?: string | null): P
       keepCopy: (raw, headerId) => fileInSent(user, account, raw, headerId),
     };
   const { settings } = user.server;
-  const url = new URL(deploymentSmtpUrl(settings));
-  // A pool may send a mail again by itself when its connection drops.
-  url.searchParams.delete('pool');
   return {
     accountId: null,
     fromEmail: settings.MAIL_FROM,
     replyTo: user.profile.email,
-    connect: async () => createTransport(url.href),
+    connect: async () => deploymentTransport(settings),
   };
 }

@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 
+import { MINUTE } from '@/constants/time';
 import { sentencesOf } from '@/domain/briefs/transcript';
 import type { Brief, BriefSection } from '@/types/brief';
 
@@ -10,6 +11,8 @@ import { synthesise } from './speech';
 
 const PAUSE_AFTER_SENTENCE_MS = 320;
 const PAUSE_AFTER_SECTION_MS = 900;
+/** Far beyond any brief. As an MP3 it still fits the 10 MiB of one commit. */
+const MOST_SAMPLES = 20 * MINUTE * SAMPLES_PER_MS;
 
 export interface Narration extends Pick<Brief, 'sections' | 'durationMs' | 'waveform'> {
   mp3: Buffer;
@@ -23,10 +26,17 @@ function speakAll(
   signal: AbortSignal,
 ): Promise<Int16Array>[] {
   const limit = pLimit(settings.SPEECH_CONCURRENCY);
+  let samples = 0;
+  async function speak(text: string): Promise<Int16Array> {
+    const clip = await synthesise(settings, voice, text, signal);
+    samples += clip.length;
+    if (samples > MOST_SAMPLES) throw new RangeError('The speech server sent too much');
+    return clip;
+  }
   return sections.flatMap((section) =>
     sentencesOf(section).map(async ({ text }, index, { length }) =>
       withPause(
-        await limit(synthesise, settings, voice, text, signal),
+        await limit(speak, text),
         index === length - 1 ? PAUSE_AFTER_SECTION_MS : PAUSE_AFTER_SENTENCE_MS,
       ),
     ),

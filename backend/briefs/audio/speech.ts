@@ -18,6 +18,8 @@ export async function synthesise(
   input: string,
   signal: AbortSignal,
 ): Promise<Int16Array> {
+  // The library's own time-out ends with the first byte of the answer.
+  const deadline = AbortSignal.timeout(settings.SPEECH_TIMEOUT_MS);
   const { data, headers } = await axios.post<Buffer>(
     `${settings.SPEECH_URL}/audio/speech`,
     { model: settings.SPEECH_MODEL, voice, input, response_format: 'pcm' },
@@ -26,8 +28,7 @@ export async function synthesise(
       responseType: 'arraybuffer',
       maxContentLength: 5 * MEGABYTE,
       proxy: false,
-      timeout: settings.SPEECH_TIMEOUT_MS,
-      signal,
+      signal: AbortSignal.any([signal, deadline]),
     },
   );
   // Raw samples have no header, so anything else would be played as noise.
