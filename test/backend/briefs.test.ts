@@ -50,6 +50,16 @@ test('"Brief me now" syncs the feeds first, needs no model, and tells a heard st
   expect(sections[1].text).not.toContain(headlines[0]);
 });
 
+test('an all-day event that began days ago is in the brief for as long as it lasts', async () => {
+  const { user, briefNow } = await setUp();
+  const began = { allDayDate: '2027-01-03', startAt: at('00:00', '2027-01-03') };
+  await user.put('meetings', 'over', { ...began, title: 'Ski trip', endAt: at('00:00') });
+  await user.put('meetings', 'on', { ...began, title: 'Trade fair', endAt: at('00:00') + DAY });
+  const [day] = (await briefNow()).sections;
+  expect(day.text).toContain('Trade fair');
+  expect(day.text).not.toContain('Ski trip');
+});
+
 test("the model's retelling is used unless it brings a figure of its own", async () => {
   const model = await running(
     startModel(0, {

@@ -83,9 +83,9 @@ export async function gatherFacts(
   };
   const [meetings, news, drafts, quiet, waitingMail, suggestions, accounts, scenarios] =
     await Promise.all([
-      // An all-day event starts at midnight in some zone, which may be up to a day before ours.
+      // An all-day event ends at midnight in some zone, which may be up to a day before ours.
       user.list('meetings', (all) =>
-        all.where('startAt', '>=', days.todayStarts - DAY).where('startAt', '<', days.tomorrowEnds),
+        all.where('endAt', '>', days.todayStarts - DAY).where('startAt', '<', days.tomorrowEnds),
       ),
       type === 'morning' ? gatherNews(user, now, told) : NO_NEWS,
       draftsFor(user, days),
