@@ -4,8 +4,8 @@ import { chunk, groupBy } from '@/domain/lists';
 import type { SyncedMessage } from '@/types/message';
 
 import { inTurn } from '../in-turn';
-import { derivedId } from '../keys';
 import type { UserScope } from '../records/user-scope';
+import { correspondentId, correspondentsOf, type Correspondent } from './correspondents';
 import { recordInteractions } from './interactions';
 import { contactsByEmail } from './lookup';
 
@@ -20,15 +20,6 @@ interface Exchange {
   email: string;
   name: string;
   at: number;
-  isWrittenTo: boolean;
-}
-
-/** Kept for everyone who is not a contact, since their mail may be synced before the user's to them. */
-interface Correspondent {
-  name: string;
-  lastAt: number;
-  /** Days since 1970, newest first. */
-  days: number[];
   isWrittenTo: boolean;
 }
 
@@ -53,7 +44,7 @@ export async function learnFromMail(
   );
   const strangers = groupBy(
     exchanges.filter(({ email }) => !contacts.has(email) && !NOT_A_PERSON.test(email)),
-    ({ email }) => derivedId('correspondent', email),
+    ({ email }) => correspondentId(email),
   );
   for (const some of chunk([...strangers], PEOPLE_PER_TRANSACTION))
     await inTurn(`${user.uid}/proposals`, () => propose(user, some));
@@ -97,7 +88,7 @@ function withExchanges(known: Correspondent | undefined, exchanges: Exchange[]):
 
 function propose(user: UserScope, people: [string, [Exchange, ...Exchange[]]][]): Promise<void> {
   const ids = people.map(([id]) => id);
-  const correspondents = user.privateCollection('correspondents');
+  const correspondents = correspondentsOf(user);
   return user.transact(async (transaction) => {
     const known = await transaction.firestore.getAll(...ids.map((id) => correspondents.doc(id)));
     const proposals = await transaction.getMany('contactProposals', ids);

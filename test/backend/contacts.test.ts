@@ -78,6 +78,19 @@ test('an import completes known contacts, keeps namesakes apart, and adds nothin
   expect(await user.list('contacts')).toEqual(contacts);
 });
 
+test('an imported contact takes their last contact and cadence from mail that is already synced', async () => {
+  const { user, api } = await createUser();
+  await learnFromMail(
+    user,
+    [5, 15, 25, 35].map((days) => mail('inbox', 'ann@example.org', days)),
+  );
+  await importText(api, 'Name,Email\nAnn,ann@example.org\nBob,bob@example.org');
+  expect((await user.list('contacts')).sort((a, b) => a.name.localeCompare(b.name))).toMatchObject([
+    { lastInteractionAt: daysAgo(5), cadenceDays: 14 },
+    { lastInteractionAt: null, cadenceDays: 30 },
+  ]);
+});
+
 test('a merge keeps what both had, and moves what pointed at the duplicate', async () => {
   const { user, api } = await createUser();
   await user.transact((transaction) => {

@@ -4,6 +4,7 @@ import { chunk } from '@/domain/lists';
 import type { Card, CardProblem } from '@/types/contact';
 
 import type { UserScope } from '../../records/user-scope';
+import { rhythmFinder, type Rhythm } from '../correspondents';
 import { completedBy, planImport, type ImportPlan, type Person } from './plan';
 
 const CONTACTS_PER_WRITE = 400;
@@ -32,10 +33,12 @@ export async function previewImport(user: UserScope, bytes: Buffer): Promise<Pre
 
 /** Yields the fraction that is written. If it is cut off, importing again adds the rest. */
 export async function* importCards(user: UserScope, cards: Card[]): AsyncGenerator<number> {
-  const { added, completed } = planImport(cards, await user.list('contacts'));
+  const [contacts, rhythmOf] = await Promise.all([user.list('contacts'), rhythmFinder(user)]);
+  const { added, completed } = planImport(cards, contacts);
+  const newcomers = added.map((person) => ({ ...person, ...rhythmOf(person.emails) }));
   const limit = pLimit(WRITES_AT_ONCE);
   const writes = [
-    ...chunk(added, CONTACTS_PER_WRITE).map((people) => limit(add, user, people)),
+    ...chunk(newcomers, CONTACTS_PER_WRITE).map((people) => limit(add, user, people)),
     ...chunk(completed, CONTACTS_PER_WRITE).map((people) => limit(complete, user, people)),
   ];
   // A write may fail before its turn to be awaited.
@@ -50,7 +53,7 @@ export async function* importCards(user: UserScope, cards: Card[]): AsyncGenerat
   }
 }
 
-function add(user: UserScope, people: Person[]): Promise<void> {
+function add(user: UserScope, people: (Person & Rhythm)[]): Promise<void> {
   return user.writeEach(people, (transaction, person) =>
     transaction.put('contacts', person.id, person),
   );
