@@ -1,7 +1,7 @@
 import { DAY } from '@/constants/time';
 import type { AutomaticKind, SyncedMessage } from '@/types/message';
 
-import { foldText } from '../fold-text';
+import { asksForAnswer } from './requests';
 
 /** Mail this recent has its text synced, and can wait on the user. */
 export const TEXT_WINDOW_MS = 30 * DAY;
@@ -11,29 +11,6 @@ export type Triage = Pick<SyncedMessage, 'state' | 'stateReason'>;
 
 export function handled(stateReason: Triage['stateReason']): Triage {
   return { state: 'handled', stateReason };
-}
-
-/** A question mark that ends a sentence, and is not part of a link. */
-const QUESTION = /\?(?![\w%&=])/;
-const REQUEST = new RegExp(
-  [
-    "please (?!find|see|note|consider the environment|do not|don't|feel free|notify|delete)",
-    '(can|could|would) you\\b|let (me|us) know (?!if you have any)|get back to (me|us)',
-    '(need|await|waiting for) your',
-    "merci d(e|') ?(me |m'|nous |bien vouloir|confirmer|valider)|s'il (vous|te) plait",
-    '(dites|dis|tenez|tiens|envoyez|envoie|confirmez)-(moi|nous)|(besoin de|attente de) (votre|vos|ton|ta) ',
-    'bitte (?!beachten|finden|entschuldigen)|bescheid\\b|(brauche|benotige)n? (ihre|deine)',
-  ]
-    .map((pattern) => `\\b(?:${pattern})`)
-    .join('|'),
-);
-
-export function asksForAnswer({ subject, text }: Pick<SyncedMessage, 'subject' | 'text'>): boolean {
-  // A reply's subject repeats the question that it answers.
-  const ownSubject = /^\s*(re|aw|tr|wg|fwd?)\s?:/i.test(subject) ? '' : subject;
-  const [aboveSignature] = text.split('\n-- \n');
-  const words = foldText(`${ownSubject} ${aboveSignature}`).replace(/\s+/g, ' ');
-  return QUESTION.test(words) || REQUEST.test(words);
 }
 
 interface Arrival extends Pick<SyncedMessage, 'folder' | 'subject' | 'text' | 'receivedAt'> {

@@ -15,7 +15,8 @@ import { clearHandledElsewhere } from './handled-elsewhere';
 
 const MAILS_PER_PAGE = 400;
 const TEXTS_PER_PAGE = 100;
-const MOST_WATCHED = 400;
+/** Enough for a month of a busy inbox. */
+const MOST_WATCHED = 3_000;
 
 export interface OpenMailbox extends Recipient {
   user: UserScope;
