@@ -1,4 +1,4 @@
-import { escapeUTF8 } from 'entities';
+import { htmlEscape } from 'escape-goat';
 
 import { AppError } from '@/domain/app-error';
 import type { ListedFeed } from '@/types/feed';
@@ -19,8 +19,8 @@ export function readOpml(bytes: Buffer): ListedFeed[] {
 
 export function writeOpml(feeds: readonly ListedFeed[]): string {
   const outlines = feeds.map(({ title, url }) => {
-    const name = escapeUTF8(title);
-    return `    <outline type="rss" text="${name}" title="${name}" xmlUrl="${escapeUTF8(url)}"/>`;
+    const name = htmlEscape(title);
+    return `    <outline type="rss" text="${name}" title="${name}" xmlUrl="${htmlEscape(url)}"/>`;
   });
   return [
     '<?xml version="1.0" encoding="UTF-8"?>',

@@ -22,6 +22,10 @@ const TURNS = [
   /^(loses?|lost|rejects?|blocks?|denies|not|no|perd|rejette|pas|verliert|nicht|kein\w*)$/,
 ];
 
+const DENIAL = `~${TURNS.length - 1}`;
+
+/** Aggregators close a headline with its publisher: " - BBC News". */
+const PUBLISHER = /(?<=.{25}) [-–—|](?: \p{Lu}[^\s,]*){1,4}$/u;
 const STEM_LETTERS = 6;
 
 function termOf(word: string): string {
@@ -31,17 +35,23 @@ function termOf(word: string): string {
 }
 
 function termsOf(text: string): string[] {
-  return wordsOf(text)
+  return wordsOf(text.replace(/n['’]t\b/g, ' not').replace(/(?<=\d)[.,](?=\d)/g, ''))
     .filter((word) => !FILLERS.has(word))
     .map(termOf);
 }
 
-export function readHeadline(title: string): Headline {
+export function readHeadline(written: string): Headline {
+  const title = written.replace(PUBLISHER, '');
   const terms = termsOf(title);
   const names = termsOf(title.match(/\p{Lu}[\p{L}\d]*/gu)?.join(' ') ?? '');
   const figures = terms.filter((term) => /^\d/.test(term));
   const turns = terms.filter((term) => term.startsWith('~'));
   return { terms: new Set(terms), claims: [names, figures, turns] };
+}
+
+/** "Spain beats France" against "France beats Spain". */
+function swapsRoles({ terms: one }: Headline, { terms: other }: Headline): boolean {
+  return [...one].slice(0, 3).join() === [...other].slice(0, 3).reverse().join();
 }
 
 /**
@@ -52,6 +62,7 @@ export function sayTheSame(a: Headline, b: Headline): boolean {
   let shared = 0;
   for (const term of a.terms) if (b.terms.has(term)) shared++;
   if (shared < 3 || (2 * shared) / (a.terms.size + b.terms.size) < 0.65) return false;
+  if (a.terms.has(DENIAL) !== b.terms.has(DENIAL) || swapsRoles(a, b)) return false;
   const addsTo = (claim: string[] = [], { terms }: Headline): boolean =>
     claim.some((term) => !terms.has(term));
   return !a.claims.some((claim, kind) => addsTo(claim, b) && addsTo(b.claims[kind], a));

@@ -10,6 +10,8 @@ test.each([
   ['interest rates', 'Interest-rates stay', true],
   ['interest rates', 'Rates of interest', false],
   ['Straße', 'Die STRASSE', true],
+  ['US sanctions', 'New U.S. sanctions', true],
+  ['u.s.', 'US-China talks', true],
   ['C++', 'A guide to C', false],
   ['C++', 'A guide to C++.', true],
   ['能源', '中国能源政策', true],

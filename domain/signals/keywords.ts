@@ -4,13 +4,16 @@ import { foldText } from '../fold-text';
 const UNSPACED = /[\u0e00-\u0e7f\u3040-\u30ff\u3400-\u9fff]/g;
 /** The closing signs keep "C++" and "C#" apart from "C". */
 const WORD = /[\p{L}\p{N}\p{M}]+(?:\+\+|#)?/gu;
+/** "U.S." is the word "US". */
+const INITIALS = /\b(?:[A-Z]\.){2,9}/gi;
 
 export function wordsOf(text: string): string[] {
   return foldText(text).replaceAll('\u00ad', '').replace(UNSPACED, ' $& ').match(WORD) ?? [];
 }
 
 function spaced(text: string): string {
-  return ` ${wordsOf(text).join(' ')} `;
+  const joined = text.replace(INITIALS, (initials) => `${initials.replaceAll('.', '')} `);
+  return ` ${wordsOf(joined).join(' ')} `;
 }
 
 /**

@@ -23,6 +23,15 @@ test.each([
   ['Apple reports record quarterly profit', 'Tesla reports record quarterly profit', false],
   ['Oil prices rise after supply report', 'Oil prices fall after supply report', false],
   ['M 4.8 earthquake north of Crete', 'M 5.1 earthquake north of Crete', false],
+  [
+    'ECB cuts rates by a quarter point - Reuters',
+    'ECB cuts rates by a quarter point | BBC News',
+    true,
+  ],
+  ['Quake displaces 1,200 in Nepal', 'Quake displaces 1200 in Nepal', true],
+  ['M 4.5 earthquake north of Crete', 'M 5.4 earthquake north of Crete', false],
+  ['Fed will cut rates in March', 'Fed won’t cut rates in March', false],
+  ['Spain sues France over pipeline', 'France sues Spain over pipeline', false],
   ['Weekly update', 'Weekly update', false],
 ])('"%s" and "%s": %s', (one, other, expected) => {
   expect(areOneStory({ title: one }, { title: other })).toBe(expected);

@@ -10,7 +10,7 @@ export interface Property {
 /** A component's properties of one name. */
 export type Properties = (name: string) => Property[];
 
-const FOLD = /(?:\r*\n|\r)[ \t]/g;
+const FOLD = /(?:\r{0,2}\n|\r)[ \t]/g;
 /** Exchange leaves out the quotation marks that a zone such as "(UTC+01:00) Berlin" needs. */
 const BARE_ZONE = /;TZID=([^";:]*(?:[+-]\d\d:\d\d|:\/\/)[^";:]*)/i;
 /** Leaves values as they were written: the library's own types refuse much that calendars export. */

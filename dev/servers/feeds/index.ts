@@ -1,4 +1,4 @@
-import { escapeUTF8 } from 'entities';
+import { htmlEscape } from 'escape-goat';
 import express, { type Express } from 'express';
 
 import { MINUTE } from '@/constants/time';
@@ -15,9 +15,9 @@ export function paperUrl(ports: Ports, paper: string): string {
 }
 
 function page(paper: string, title: string, body: string): string {
-  return `<!doctype html><meta charset="utf-8"><title>${escapeUTF8(title)}</title>
+  return `<!doctype html><meta charset="utf-8"><title>${htmlEscape(title)}</title>
 <link rel="alternate" type="application/rss+xml" href="/${paper}.xml">
-<h1>${escapeUTF8(title)}</h1><p>${escapeUTF8(body)}</p>`;
+<h1>${htmlEscape(title)}</h1><p>${htmlEscape(body)}</p>`;
 }
 
 function newsstand(openedAt: number): Express {

@@ -1,4 +1,4 @@
-import { escapeUTF8 } from 'entities';
+import { htmlEscape } from 'escape-goat';
 
 export interface RssItem {
   title?: string;
@@ -11,7 +11,7 @@ export interface RssItem {
 }
 
 function tag(name: string, text: string | undefined): string {
-  return text === undefined ? '' : `<${name}>${escapeUTF8(text)}</${name}>`;
+  return text === undefined ? '' : `<${name}>${htmlEscape(text)}</${name}>`;
 }
 
 export function writeRss(name: string, items: readonly RssItem[]): string {
