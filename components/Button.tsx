@@ -29,14 +29,16 @@ export function Button({
   disabled,
   style,
 }: ButtonProps): ReactElement {
-  const tone = tones[kind];
+  const isUnlit = kind === 'primary' && disabled && !busy;
+  const tone = isUnlit ? 'muted' : tones[kind];
   return (
     <Touchable
       label={label}
       aria-busy={busy}
       disabled={disabled || busy}
+      dimmed={kind !== 'primary' && disabled}
       onPress={() => onPress()}
-      style={[styles.button, styles[kind], style]}
+      style={[styles.button, styles[isUnlit ? 'unlit' : kind], style]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[tone]} />
@@ -63,6 +65,7 @@ const styles = StyleSheet.create({
   },
   label: { flexShrink: 1 },
   primary: { backgroundColor: colors.gold, ...goldGlow },
+  unlit: { backgroundColor: colors.raised },
   secondary: { borderWidth: 1, borderColor: colors.border },
   danger: { borderWidth: 1, borderColor: colors.danger },
   quiet: { minHeight: size.touch, paddingHorizontal: space.sm },

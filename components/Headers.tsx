@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { size, space } from '@/constants/theme';
 import { useText } from '@/hooks/use-text';
+import { useTextGrowth } from '@/hooks/use-text-growth';
 import { goBack } from '@/lib/navigation';
 
 import { IconButton } from './IconButton';
@@ -32,7 +33,7 @@ export function TabHeader({
           weight="bold"
           numberOfLines={1}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={useTextGrowth()}
         >
           {title}
         </Text>
@@ -66,7 +67,7 @@ export function PageHeader({
           size="title"
           weight="bold"
           numberOfLines={2}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={useTextGrowth()}
         >
           {title}
         </Text>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, space } from '@/constants/theme';
+import { useTextGrowth } from '@/hooks/use-text-growth';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -17,6 +18,7 @@ export function SegmentedTabs<Value extends string>({
   value,
   onChange,
 }: SegmentedTabsProps<Value>): ReactElement {
+  const growth = useTextGrowth();
   return (
     <View role="tablist" style={styles.track}>
       {options.map((option) => {
@@ -35,7 +37,7 @@ export function SegmentedTabs<Value extends string>({
               size="caption"
               weight="semibold"
               tone={selected ? 'onGold' : 'muted'}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={growth}
             >
               {option.label}
             </Text>

@@ -12,6 +12,8 @@ import { size } from '@/constants/theme';
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   /** What a screen reader says. */
   label: string;
+  /** False for a disabled control that shows its state in another way. */
+  dimmed?: boolean | null;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -21,6 +23,7 @@ export function Touchable({
   label,
   role = 'button',
   disabled,
+  dimmed = disabled,
   style,
   ...rest
 }: TouchableProps): ReactElement {
@@ -33,7 +36,7 @@ export function Touchable({
         styles.target,
         style,
         pressed && styles.pressed,
-        disabled && styles.disabled,
+        dimmed && styles.dimmed,
       ]}
       {...rest}
     />
@@ -43,5 +46,5 @@ export function Touchable({
 const styles = StyleSheet.create({
   target: { minHeight: size.touch, minWidth: size.touch },
   pressed: { opacity: 0.65 },
-  disabled: { opacity: 0.4 },
+  dimmed: { opacity: 0.4 },
 });

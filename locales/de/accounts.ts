@@ -90,4 +90,10 @@ export const accounts: typeof english = {
     host: 'Geben Sie den Namen des Servers ein.',
     port: '1 bis 65535',
   },
+  prompt: {
+    both: 'E-Mail und Kalender verbinden',
+    email: 'Postfach verbinden',
+    calendar: 'Kalender verbinden',
+    why: 'Dann kennen Ihre Briefings Ihren Tag.',
+  },
 };

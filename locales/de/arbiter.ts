@@ -24,7 +24,7 @@ export const arbiter: typeof english = {
   lastContact: 'Zuletzt am {{date}}',
   noContactYet: 'Noch kein Kontakt',
   every_one: 'täglich',
-  every_other: 'alle {{count}} Tage',
+  every_other: 'alle {{count}} Tage',
   followUp: 'Nachfassen',
   weSpoke: 'Gesprochen',
   spokeWith: 'Notiert: Sie haben heute mit {{name}} gesprochen.',
@@ -42,7 +42,7 @@ export const arbiter: typeof english = {
   },
   person: {
     title: 'Kontakt',
-    owe: 'Ich schulde',
+    owe: 'Von mir zugesagt',
     owed: 'Mir zugesagt',
     due: 'Fällig am {{date}}',
     overdue: 'Überfällig seit {{date}}',

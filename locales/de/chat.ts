@@ -86,9 +86,9 @@ export const chat: typeof english = {
     createCommitment: 'Zusage anlegen',
     completeCommitment: 'Als erledigt markieren',
     draft: {
-      chase: 'Nachfrage entwerfen',
+      chase: 'Erinnerung entwerfen',
       reply: 'Antwort entwerfen',
-      followup: 'Nachricht entwerfen',
+      followup: 'Nachfass-Mail entwerfen',
       update: 'Zwischenstand entwerfen',
     },
     logContact: 'Kontakt vermerken',

@@ -69,7 +69,7 @@ export const drafts: typeof english = {
     reply: 'Antwort',
     reminder: 'Erinnerung',
     update: 'Zwischenstand',
-    followup: 'Nachfrage',
+    followup: 'Nachfass-Mail',
     reconnect: 'Kontaktpflege',
   },
   status: {

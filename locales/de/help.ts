@@ -27,7 +27,7 @@ export const help: typeof english = {
   },
   drafts: {
     title: 'Entwürfe und Freigabe',
-    text: 'Ohne Ihre Freigabe wird nichts gesendet. Antworten und Nachfragen warten in Keeper unter „$t(keeper.tabs.drafts)“. Öffnen Sie einen Entwurf, um Absender und Empfänger zu prüfen, ihn zu bearbeiten oder ihn kürzer, herzlicher oder bestimmter zu machen. Mit „$t(drafts.approve)“ senden Sie die E-Mail genau so, wie Sie sie sehen; „$t(drafts.reject.action)“ verwirft sie. Scheitert der Versand, nennt der Entwurf den Grund und bietet „$t(common.retry)“ an.',
+    text: 'Ohne Ihre Freigabe wird nichts gesendet. Antworten und Erinnerungen warten in Keeper unter „$t(keeper.tabs.drafts)“. Öffnen Sie einen Entwurf, um Absender und Empfänger zu prüfen, ihn zu bearbeiten oder ihn kürzer, herzlicher oder bestimmter zu machen. Mit „$t(drafts.approve)“ senden Sie die E-Mail genau so, wie Sie sie sehen; „$t(drafts.reject.action)“ verwirft sie. Scheitert der Versand, nennt der Entwurf den Grund und bietet „$t(common.retry)“ an.',
   },
   arbiter: {
     title: 'Arbiter',

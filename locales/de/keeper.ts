@@ -25,18 +25,18 @@ export const keeper: typeof english = {
   },
   status: {
     open: 'Offen',
-    chased: 'Nachgefasst',
+    chased: 'Nachgehakt',
     updated: 'Stand gemeldet',
     done: 'Erledigt',
     cancelled: 'Abgesagt',
   },
-  daysLate_one: '{{count}} Tag überfällig',
-  daysLate_other: '{{count}} Tage überfällig',
+  daysLate_one: '{{count}} Tag überfällig',
+  daysLate_other: '{{count}} Tage überfällig',
   noDueDate: 'Ohne Frist',
   snoozedUntil: 'Zurückgestellt bis {{date}}',
   actions: {
     done: 'Als erledigt markieren',
-    chase: 'Nachfassen',
+    chase: 'Nachhaken',
     chaseDetail: {
       owe: 'Entwirft einen Zwischenstand zur Freigabe',
       owed: 'Entwirft eine Erinnerung zur Freigabe',
@@ -74,7 +74,7 @@ export const keeper: typeof english = {
     },
     drafts: {
       title: 'Keine Entwürfe',
-      message: 'Antworten, Erinnerungen und Nachfragen warten hier auf Ihre Freigabe.',
+      message: 'Antworten, Erinnerungen und Nachfass-Mails warten hier auf Ihre Freigabe.',
       action: 'Correspondent öffnen',
     },
   },
@@ -115,7 +115,7 @@ export const keeper: typeof english = {
     due: 'Frist',
   },
   date: {
-    placeholder: 'Freitag, 15.1., in zwei Wochen',
+    placeholder: 'Freitag oder 15.1.',
     examples: 'Tippen Sie einen Tag wie „Freitag“ oder „15.1.“ ein oder wählen Sie einen aus.',
     unreadable:
       'Das ist kein Datum. Tippen Sie einen Tag wie „Freitag“ oder „15.1.“ ein oder wählen Sie einen aus.',

@@ -10,7 +10,7 @@ export const mail: typeof english = {
     handled: 'Erledigt',
   },
   unlinked: {
-    title: 'Verbinden Sie ein E-Mail-Konto.',
+    title: 'Verbinden Sie ein Postfach.',
     message: 'Correspondent zeigt dann, was auf Sie wartet, und legt den Rest beiseite.',
   },
   empty: {
@@ -29,7 +29,7 @@ export const mail: typeof english = {
   },
   notSyncing: 'Dieses Postfach wird nicht abgerufen',
   draftReply: 'Antwort entwerfen',
-  markHandled: 'Erledigt',
+  markHandled: 'Abhaken',
   markWaiting: 'Wartet auf mich',
   moveBack: 'Zurück zu „Wartet auf Sie“',
   moved: {

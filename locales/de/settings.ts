@@ -27,6 +27,7 @@ export const settings: typeof english = {
     followDetail: 'Auf Reisen kommen Briefings zur Ortszeit.',
     search: 'Stadt suchen',
     none: 'Keine Zone heißt so. Versuchen Sie die nächste Großstadt mit ihrem englischen Namen.',
+    current: 'Ihre Zeitzone ist {{zone}}. Schalten Sie die Option aus, um eine andere zu wählen.',
   },
   yourData: 'Ihre Daten',
   yourDataDetail: 'Speicherorte und Export',

@@ -2,7 +2,6 @@ import type { tools as english } from '../en/tools';
 
 export const tools: typeof english = {
   next: 'Als Nächstes: {{title}} um {{time}}',
-  noMoreMeetings: 'Heute keine Termine mehr',
   accountsInTrouble_one: '{{count}} Konto braucht Aufmerksamkeit',
   accountsInTrouble_other: '{{count}} Konten brauchen Aufmerksamkeit',
   correspondent: {
@@ -25,7 +24,7 @@ export const tools: typeof english = {
   },
   search: {
     title: 'Suche',
-    detail: 'Alles wiederfinden',
+    detail: 'Alles finden',
   },
   memos: {
     title: 'Memos',
@@ -42,11 +41,14 @@ export const tools: typeof english = {
   identity: {
     title: 'Profilwissen',
     detail_zero: 'Was Dayward weiß',
-    detail_one: '{{count}} Angabe',
-    detail_other: '{{count, number}} Angaben',
+    detail_one: '{{count}} Fakt',
+    detail_other: '{{count, number}} Fakten',
   },
   concierge: {
     title: 'Concierge',
     detail: 'So funktioniert es',
   },
+  noMeetings: 'Keine anstehenden Termine',
+  nextTomorrow: 'Morgen: {{title}} um {{time}}',
+  nextLater: '{{day}}: {{title}} um {{time}}',
 };

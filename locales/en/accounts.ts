@@ -86,4 +86,10 @@ export const accounts = {
     host: "Enter the server's name.",
     port: '1 to 65535',
   },
+  prompt: {
+    both: 'Connect mail and calendar',
+    email: 'Connect your mailbox',
+    calendar: 'Connect your calendar',
+    why: 'Your briefs will then know your day.',
+  },
 };

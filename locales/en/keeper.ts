@@ -112,7 +112,7 @@ export const keeper = {
     due: 'Due date',
   },
   date: {
-    placeholder: 'Friday, 15 Jan, in two weeks',
+    placeholder: 'Friday or 15 Jan',
     examples: 'Type a day such as “Friday” or “15 Jan”, or pick one.',
     unreadable: 'That is not a date. Type a day such as “Friday” or “15 Jan”, or pick one.',
     pick: 'Pick a date',

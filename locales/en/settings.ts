@@ -25,6 +25,7 @@ export const settings = {
     followDetail: 'Briefs arrive at local time when you travel.',
     search: 'Search for a city',
     none: 'No zone has that name. Try the nearest large city, by its English name.',
+    current: 'Your time zone is {{zone}}. Turn the switch off to choose another.',
   },
   yourData: 'Your data',
   yourDataDetail: 'What is stored where, and export',

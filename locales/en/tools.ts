@@ -1,6 +1,5 @@
 export const tools = {
   next: 'Next: {{title}} at {{time}}',
-  noMoreMeetings: 'No more meetings today',
   accountsInTrouble_one: '{{count}} account needs attention',
   accountsInTrouble_other: '{{count}} accounts need attention',
   correspondent: {
@@ -47,4 +46,7 @@ export const tools = {
     title: 'Concierge',
     detail: 'How it works',
   },
+  noMeetings: 'No meetings ahead',
+  nextTomorrow: 'Tomorrow: {{title}} at {{time}}',
+  nextLater: '{{day}}: {{title}} at {{time}}',
 };

@@ -90,4 +90,10 @@ export const accounts: typeof english = {
     host: 'Saisissez le nom du serveur.',
     port: '1 à 65535',
   },
+  prompt: {
+    both: 'Connecter e-mails et agenda',
+    email: 'Connecter votre boîte',
+    calendar: 'Connecter votre agenda',
+    why: 'Vos briefs connaîtront alors votre journée.',
+  },
 };

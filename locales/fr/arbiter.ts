@@ -24,7 +24,7 @@ export const arbiter: typeof english = {
   lastContact: 'Dernier échange le {{date}}',
   noContactYet: 'Pas encore d’échange',
   every_one: 'chaque jour',
-  every_other: 'tous les {{count}} jours',
+  every_other: 'tous les {{count}} jours',
   followUp: 'Préparer un suivi',
   weSpoke: 'On s’est parlé',
   spokeWith: 'C’est noté : vous avez parlé à {{name}} aujourd’hui.',

@@ -31,7 +31,7 @@ export const help: typeof english = {
   },
   arbiter: {
     title: 'Arbiter',
-    text: 'Arbiter classe vos contacts selon leur éloignement. Chacun a un rythme, de 30 jours sauf si vous le modifiez. Le score reste à 0 jusqu’à cette échéance et atteint 1 au double : pour 30 jours, 48 jours de silence donnent 0,60. Les e-mails et les réunions passées comptent d’eux-mêmes, et « $t(arbiter.weSpoke) » note tout autre échange. « $t(arbiter.followUp) » rédige un brouillon. Vous pouvez aussi ajouter, mettre en sourdine et fusionner des personnes.',
+    text: 'Arbiter classe vos contacts selon leur éloignement. Chacun a un rythme, de 30 jours sauf si vous le modifiez. Le score reste à 0 jusqu’à cette échéance et atteint 1 au double : pour 30 jours, 48 jours de silence donnent 0,60. Les e-mails et les réunions passées comptent d’eux-mêmes, et « $t(arbiter.weSpoke) » note tout autre échange. « $t(arbiter.followUp) » rédige un brouillon. Vous pouvez aussi ajouter, mettre en sourdine et fusionner des personnes.',
   },
   contactImport: {
     title: 'Importer des contacts',

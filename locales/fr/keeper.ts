@@ -30,8 +30,8 @@ export const keeper: typeof english = {
     done: 'Fait',
     cancelled: 'Annulé',
   },
-  daysLate_one: '{{count}} jour de retard',
-  daysLate_other: '{{count}} jours de retard',
+  daysLate_one: '{{count}} jour de retard',
+  daysLate_other: '{{count}} jours de retard',
   noDueDate: 'Sans échéance',
   snoozedUntil: 'En pause jusqu’au {{date}}',
   actions: {
@@ -114,7 +114,7 @@ export const keeper: typeof english = {
     due: 'Échéance',
   },
   date: {
-    placeholder: 'Vendredi, 15 janv., dans 3 jours',
+    placeholder: 'Vendredi ou 15 janv.',
     examples: 'Saisissez un jour, comme « vendredi » ou « 15 janv. », ou choisissez-en un.',
     unreadable:
       'Ce n’est pas une date. Saisissez un jour, comme « vendredi » ou « 15 janv. », ou choisissez-en un.',

@@ -27,6 +27,7 @@ export const settings: typeof english = {
     followDetail: 'En voyage, les briefs arrivent à l’heure locale.',
     search: 'Chercher une ville',
     none: 'Aucun fuseau de ce nom. Essayez la grande ville la plus proche, sous son nom anglais.',
+    current: 'Votre fuseau horaire est {{zone}}. Désactivez l’option pour en choisir un autre.',
   },
   yourData: 'Vos données',
   yourDataDetail: 'Stockage et export',

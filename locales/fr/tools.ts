@@ -2,7 +2,6 @@ import type { tools as english } from '../en/tools';
 
 export const tools: typeof english = {
   next: 'À suivre : {{title}} à {{time}}',
-  noMoreMeetings: 'Plus de réunion aujourd’hui',
   accountsInTrouble_one: '{{count}} compte à vérifier',
   accountsInTrouble_other: '{{count}} comptes à vérifier',
   correspondent: {
@@ -42,11 +41,14 @@ export const tools: typeof english = {
   identity: {
     title: 'Revue d’identité',
     detail_zero: 'Ce que sait Dayward',
-    detail_one: '{{count}} information',
-    detail_other: '{{count, number}} informations',
+    detail_one: '{{count}} fait',
+    detail_other: '{{count, number}} faits',
   },
   concierge: {
     title: 'Concierge',
     detail: 'Mode d’emploi',
   },
+  noMeetings: 'Aucune réunion à venir',
+  nextTomorrow: 'Demain : {{title}} à {{time}}',
+  nextLater: '{{day}} : {{title}} à {{time}}',
 };

@@ -3,12 +3,13 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
-import { IconButton } from '@/components/IconButton';
+import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { ChipRow, Column } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { space } from '@/constants/theme';
+import { DAY } from '@/constants/time';
 import { latestBrief, statusOf } from '@/domain/briefs/status';
 import { localDateOf } from '@/domain/local-time';
 import { useNow } from '@/hooks/use-now';
@@ -18,20 +19,27 @@ import { useText } from '@/hooks/use-text';
 import { isSpoken } from '@/lib/briefs/save-audio';
 import type { Brief } from '@/types/brief';
 
+import { ConnectPrompt } from '../accounts/ConnectPrompt';
 import { useBriefSummary, useFirstBriefText } from './brief-text';
 import { openBrief } from './open-brief';
 import { PlayButton } from './PlayButton';
 import { useBriefRequest } from './use-brief-request';
 
 const ICON_SIDE = 48;
+/** Whoever links nothing in their first days means to do without, and gets the room back. */
+const NEWCOMER_FOR = 3 * DAY;
 
 export function BriefCard(): ReactElement {
   const brief = useTable('briefs', ({ all }) => latestBrief(all));
   const isReady = useIsReady('briefs');
+  const isNewcomer = useNow() - useProfile().createdAt < NEWCOMER_FOR;
   return (
-    <Card highlighted style={styles.card}>
-      {brief ? <LatestBrief brief={brief} /> : isReady && <FirstBrief />}
-    </Card>
+    <Column gap="sm">
+      <Card highlighted style={styles.card}>
+        {brief ? <LatestBrief brief={brief} /> : isReady && <FirstBrief />}
+      </Card>
+      {brief && isNewcomer && <ConnectPrompt />}
+    </Column>
   );
 }
 
@@ -89,13 +97,17 @@ function LatestBrief({ brief }: { brief: Brief }): ReactElement {
           {summary}
         </Text>
       </Touchable>
-      <IconButton
-        kind="bare"
-        icon="zap"
+      <Touchable
         label={t('brief.briefMeNow')}
         disabled={isDisabled}
-        onPress={briefNow}
-      />
+        onPress={() => briefNow()}
+        style={styles.again}
+      >
+        <Icon name="zap" size={18} />
+        <Text centered size="micro" tone="gold" weight="semibold" maxFontSizeMultiplier={1.2}>
+          {t('brief.briefMeNow')}
+        </Text>
+      </Touchable>
     </>
   );
 }
@@ -109,5 +121,6 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
     paddingRight: space.sm,
   },
-  text: { flex: 1, justifyContent: 'center', marginRight: -12 },
+  text: { flex: 1, justifyContent: 'center', marginRight: -space.sm },
+  again: { width: 54, alignItems: 'center', gap: 2 },
 });

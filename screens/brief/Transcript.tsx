@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import type { Brief } from '@/types/brief';
 
+import { ConnectPrompt } from '../accounts/ConnectPrompt';
 import { BriefNowButton } from './BriefNowButton';
 import { switchBrief } from './open-brief';
 import { SectionCard } from './SectionCard';
@@ -25,6 +26,7 @@ export function Transcript({ brief }: { brief: Brief }): ReactElement {
             reveal={reveal}
           />
         ))}
+        <ConnectPrompt explains />
         <BriefNowButton kind="quiet" show={switchBrief} />
       </View>
     </ScrollView>

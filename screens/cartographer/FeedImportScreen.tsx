@@ -29,16 +29,22 @@ export function FeedImportScreen(): ReactElement {
   const header = <PageHeader leave="close" title={t('feeds.opml.title')} />;
   if (read.data) return <FeedChoice header={header} listed={read.data} />;
   return (
-    <Screen header={header} offlineDetail={t('feeds.offline')}>
-      <EmptyState icon="download" title={t('feeds.opml.intro')} message={t('feeds.opml.how')}>
-        <Button
-          label={t('feeds.opml.choose')}
-          busy={read.isPending}
-          disabled={!online}
-          onPress={read.mutate}
-        />
-        <ErrorNotice error={read.error} />
-      </EmptyState>
+    <Screen
+      header={header}
+      offlineDetail={t('feeds.offline')}
+      footer={
+        <>
+          <ErrorNotice error={read.error} />
+          <Button
+            label={t('feeds.opml.choose')}
+            busy={read.isPending}
+            disabled={!online}
+            onPress={read.mutate}
+          />
+        </>
+      }
+    >
+      <EmptyState icon="download" title={t('feeds.opml.intro')} message={t('feeds.opml.how')} />
     </Screen>
   );
 }

@@ -83,13 +83,14 @@ export function DebriefsScreen(): ReactElement {
   const t = useText();
   const items = useItems();
   const isReady = useIsReady('debriefs');
+  const start = (
+    <Button icon="mic" label={t('debrief.new')} onPress={() => router.push('/debrief/new')} />
+  );
   return (
     <Screen
       scroll={false}
       header={<PageHeader title={t('debrief.title')} />}
-      footer={
-        <Button icon="mic" label={t('debrief.new')} onPress={() => router.push('/debrief/new')} />
-      }
+      footer={items.length > 0 && start}
     >
       {items.length > 0 ? (
         <List
@@ -103,7 +104,9 @@ export function DebriefsScreen(): ReactElement {
           icon="mic"
           title={t('debrief.empty.title')}
           message={t('debrief.empty.message')}
-        />
+        >
+          {start}
+        </EmptyState>
       ) : (
         <Spinner />
       )}

@@ -17,7 +17,7 @@ export function MeetingHeading({
   const { title, day, hours, names } = useMeetingWords(meeting);
   return (
     <Column gap="xs">
-      <Text role="heading" aria-level={2} size="title">
+      <Text role="heading" aria-level={2} size="title" weight="bold">
         {title}
       </Text>
       <Text selectable size="caption" tone="muted" numberOfLines={3}>

@@ -9,6 +9,7 @@ import { Input } from '@/components/TextField';
 import { space, typeScale, weights } from '@/constants/theme';
 import { useRecordLayer } from '@/hooks/use-records';
 import { useText } from '@/hooks/use-text';
+import { useTextGrowth } from '@/hooks/use-text-growth';
 import { NoteWriter } from '@/lib/notes/note-writer';
 import { noteLimits, type Note, type NoteKind } from '@/types/note';
 
@@ -54,6 +55,7 @@ export function NoteEditor({ id, kind, note, find }: NoteEditorProps): ReactElem
           placeholder={t('notes.title')}
           autoFocus={isNew && kind === 'scribe'}
           maxLength={noteLimits.titleCharacters}
+          maxFontSizeMultiplier={useTextGrowth()}
           value={title}
           onChangeText={(typed) => writer.setTitle(typed)}
           style={[styles.title, title.length > SHORT_TITLE && styles.longTitle]}

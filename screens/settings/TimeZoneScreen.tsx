@@ -20,7 +20,7 @@ const MOST_MATCHES = 12;
 
 export function TimeZoneScreen(): ReactElement {
   const t = useText();
-  const { timezonePinned } = useProfile();
+  const { timezone, timezonePinned } = useProfile();
   const update = useUpdateProfile();
   return (
     <Screen header={<PageHeader title={t('settings.zone.title')} />}>
@@ -35,7 +35,11 @@ export function TimeZoneScreen(): ReactElement {
           }
         />
       </RowGroup>
-      {timezonePinned && <ZonePicker />}
+      {timezonePinned ? (
+        <ZonePicker />
+      ) : (
+        <Notice icon="clock">{t('settings.zone.current', { zone: zoneName(timezone) })}</Notice>
+      )}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -23,6 +24,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       style={[styles.dock, { paddingBottom: Math.max(insets.bottom, space.md) }]}
       onLayout={({ nativeEvent }) => setTabBarHeight(nativeEvent.layout.height)}
     >
+      <LinearGradient colors={['transparent', colors.ground, colors.ground]} style={styles.fade} />
       {storageFull && <Notice tone="danger">{t('errors.storageFull')}</Notice>}
       <MiniPlayer />
       <View role="tablist" style={styles.bar}>
@@ -52,6 +54,14 @@ const styles = StyleSheet.create({
     gap: space.sm,
     pointerEvents: 'box-none',
   },
+  fade: {
+    position: 'absolute',
+    top: -space.xl,
+    left: -space.md,
+    right: -space.md,
+    bottom: 0,
+    pointerEvents: 'none',
+  },
   bar: {
     height: size.tabBar,
     flexDirection: 'row',
@@ -61,7 +71,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
-    boxShadow: `0 8px 28px ${colors.ground}`,
   },
   tab: {
     width: 48,

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { TouchableCard } from '@/components/Card';
 import { TabHeader } from '@/components/Headers';
@@ -10,29 +10,28 @@ import { IconTile } from '@/components/IconTile';
 import { LinkRow, RowGroup } from '@/components/ListRows';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { useFormat } from '@/hooks/use-profile';
 import { useText } from '@/hooks/use-text';
 import { chatHref } from '@/lib/links';
 
+import { useNextMeetingText } from './use-next-meeting-text';
 import { useToolCounts } from './use-tool-counts';
+
+/** Fits the longest name. With large text, the grid becomes one column rather than break it. */
+const NARROWEST_TOOL = 136;
 
 export function ToolsScreen(): ReactElement {
   const t = useText();
-  const format = useFormat();
-  const { counts, nextMeeting, accountsInTrouble } = useToolCounts();
+  const { counts, accountsInTrouble } = useToolCounts();
   const counted = (name: keyof typeof counts): { title: string; detail: string } => ({
     title: t(`tools.${name}.title`),
     detail: t(`tools.${name}.detail`, { count: counts[name] }),
   });
-  const overline = nextMeeting
-    ? t('tools.next', { title: nextMeeting.title, time: format.time(nextMeeting.startAt) })
-    : t('tools.noMoreMeetings');
 
   return (
     <Screen
       inTabs
       header={
-        <TabHeader overline={overline} title={t('common.tabs.tools')}>
+        <TabHeader overline={useNextMeetingText()} title={t('common.tabs.tools')}>
           <IconButton
             icon="settings"
             label={t('settings.title')}
@@ -85,17 +84,16 @@ interface ToolProps {
 }
 
 const Tool = memo(function Tool({ icon, href, title, detail }: ToolProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <TouchableCard
       label={`${title}, ${detail}`}
       onPress={() => router.push(href)}
-      style={styles.tool}
+      style={[styles.tool, { minWidth: NARROWEST_TOOL * Math.min(fontScale, 2) }]}
     >
       <IconTile icon={icon} />
       <View>
-        <Text weight="bold" maxFontSizeMultiplier={1.3}>
-          {title}
-        </Text>
+        <Text weight="bold">{title}</Text>
         <Text size="caption" tone="muted">
           {detail}
         </Text>

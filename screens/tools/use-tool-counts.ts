@@ -6,7 +6,6 @@ import { meetingsOn, wantsDebrief } from '@/domain/meetings';
 import { useNow } from '@/hooks/use-now';
 import { useProfile } from '@/hooks/use-profile';
 import { useRecords, useTable } from '@/hooks/use-records';
-import type { Meeting } from '@/types/meeting';
 import type { RecordOf } from '@/types/records';
 
 interface ToolCounts {
@@ -14,7 +13,6 @@ interface ToolCounts {
     'correspondent' | 'cueCards' | 'debrief' | 'memos' | 'scribe' | 'identity',
     number
   >;
-  nextMeeting: Meeting | undefined;
   accountsInTrouble: number;
 }
 
@@ -40,7 +38,6 @@ export function useToolCounts(): ToolCounts {
       scribe: useCount('notes', ({ kind }) => kind === 'scribe'),
       identity: useCount('facts', ({ markedWrong }) => !markedWrong),
     },
-    nextMeeting: todays.find(({ startAt, allDayDate }) => !allDayDate && startAt > now),
     accountsInTrouble: useCount('accounts', ({ status }) => status !== 'connected'),
   };
 }
