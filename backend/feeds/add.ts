@@ -44,7 +44,9 @@ export async function addFeed(user: UserScope, request: FeedRequest): Promise<st
       const twin = feeds.find((feed) => feed.url === url && sameKeywords(feed.keywords, keywords));
       if (twin) throw new AppError('feeds.errors.duplicate', { title: twin.title });
       const job = jobDocument(user.server, user.uid, FEED_JOB);
-      if (!(await transaction.firestore.get(job)).get('dueAt'))
+      const planned = await transaction.firestore.get(job);
+      // A run that is under way may have found no feed, and be about to sleep.
+      if (!planned.get('dueAt') || planned.get('leaseId'))
         transaction.firestore.set(job, plannedJob(user.uid, FEED_JOB, now + SYNC_EVERY));
       const title = shorten(request.title || ownTitle, 100);
       transaction.put('feeds', id, { sourceType, url, title, keywords, createdAt: now });

@@ -52,6 +52,9 @@ export async function linkMailbox(
   const refusals = await tryServers(user.server, credentials);
   if (refusals.imap || refusals.smtp) return { ...refusals, accountId: null };
 
+  // The app asks for the first sync at once. The job takes over if that request never comes, and
+  // is planned first, so that no mailbox is left without it.
+  await scheduleJob(user, MAIL_SYNC_JOB, user.server.now() + MINUTE);
   await user.transact(async (transaction) => {
     transaction.put('accounts', accountId, {
       progress: 0,
@@ -65,7 +68,5 @@ export async function linkMailbox(
     });
     putSecret(user, transaction, accountId, credentials.secret);
   });
-  // The app asks for the first sync at once. The job takes over if that request never comes.
-  await scheduleJob(user, MAIL_SYNC_JOB, user.server.now() + MINUTE);
   return { ...refusals, accountId };
 }

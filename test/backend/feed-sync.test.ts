@@ -1,5 +1,6 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
+import { jobs } from '@/backend/jobs/registry';
 import { DAY, HOUR } from '@/constants/time';
 import { writeRss } from '@/dev/servers/feeds/rss';
 import { groupStories } from '@/domain/signals/stories';
@@ -143,4 +144,21 @@ test('no signal alert is raised while the switch is off', async () => {
   await syncAfter();
   expect(await titles()).toEqual(['Energy']);
   expect(await user.list('alerts')).toEqual([]);
+});
+
+test('a feed that is added while the job finds none is still synced', async () => {
+  const { site, api, add, clock, runDueJobs, titles } = await setUpFeeds();
+  const url = site.publish('News', []);
+  await api.feeds.remove({ id: await add(url) });
+  const { run } = jobs.feeds;
+  vi.spyOn(jobs.feeds, 'run').mockImplementationOnce((...given) =>
+    run(...given).finally(() => add(url)),
+  );
+  clock.now += HOUR;
+  await runDueJobs();
+
+  site.publish('News', [article('One')]);
+  clock.now += HOUR;
+  await runDueJobs();
+  expect(await titles()).toEqual(['One']);
 });
