@@ -3,8 +3,10 @@ import type { Commitment } from '@/types/commitment';
 import { addLocalDays, localDateOf, startOfLocalDay } from './local-time';
 
 /** Still to be kept, whether or not it was chased. */
+export const openStatuses: Commitment['status'][] = ['open', 'chased'];
+
 export function isOpen({ status }: Pick<Commitment, 'status'>): boolean {
-  return status === 'open' || status === 'chased';
+  return openStatuses.includes(status);
 }
 
 /** Snoozing does not move the due date, so a snoozed commitment can be overdue. */

@@ -13,18 +13,20 @@ export async function raiseAlerts(user: UserScope, alerts: NewAlert[]): Promise<
   await user.transact((transaction) => raiseAlertsIn(transaction, user, alerts));
 }
 
-/** The same within a transaction, which must not have written yet. */
+/** The same within a transaction, which must not have written yet. Says how many it wrote. */
 export async function raiseAlertsIn(
   transaction: RecordTransaction,
   user: UserScope,
   alerts: NewAlert[],
-): Promise<void> {
+  most = Infinity,
+): Promise<number> {
   const wanted = alerts.filter(({ kind }) => isSwitchedOn(kind, user.profile));
   const raised = await transaction.getMany(
     'alerts',
     wanted.map(({ id }) => id),
   );
   const raisedIds = new Set(raised.map(({ id }) => id));
-  for (const alert of wanted)
-    if (!raisedIds.has(alert.id)) transaction.put('alerts', alert.id, alert);
+  const fresh = wanted.filter(({ id }) => !raisedIds.has(id)).slice(0, most);
+  for (const alert of fresh) transaction.put('alerts', alert.id, alert);
+  return fresh.length;
 }

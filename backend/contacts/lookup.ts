@@ -1,11 +1,8 @@
-import { chunk } from '@/domain/lists';
 import type { Contact } from '@/types/contact';
 
 import { checkDrift } from '../alerts/drift';
+import { countOf, listMatching } from '../records/queries';
 import type { UserScope } from '../records/user-scope';
-
-/** Firestore's limit for `array-contains-any`. */
-const ADDRESSES_PER_QUERY = 30;
 
 /** The contacts that have these addresses, by address in lower case. */
 export async function contactsByEmail(
@@ -13,13 +10,9 @@ export async function contactsByEmail(
   emails: Iterable<string>,
 ): Promise<Map<string, Contact>> {
   const wanted = new Set([...emails].map((email) => email.toLowerCase()));
-  const pages = await Promise.all(
-    chunk([...wanted], ADDRESSES_PER_QUERY).map((some) =>
-      user.list('contacts', (all) => all.where('emails', 'array-contains-any', some)),
-    ),
-  );
+  const contacts = await listMatching(user, 'contacts', ['emails', 'array-contains-any', wanted]);
   const found = new Map<string, Contact>();
-  for (const contact of pages.flat())
+  for (const contact of contacts)
     for (const email of contact.emails)
       if (wanted.has(email) && !found.has(email)) found.set(email, contact);
   return found;
@@ -35,6 +28,5 @@ export async function quietContacts(user: UserScope, most: number): Promise<Cont
 
 export async function countQuietContacts(user: UserScope): Promise<number> {
   await checkDrift(user);
-  const quiet = await user.collection('contacts').where('driftScore', '>', 0).count().get();
-  return quiet.data().count;
+  return countOf(user.collection('contacts').where('driftScore', '>', 0));
 }

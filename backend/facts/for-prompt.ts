@@ -1,10 +1,9 @@
-import { chunk } from '@/domain/lists';
 import type { Fact } from '@/types/fact';
 
 import { withoutPrivate } from '../model/private-mail';
+import { listMatching } from '../records/queries';
 import type { UserScope } from '../records/user-scope';
 
-const VALUES_PER_QUERY = 30;
 const MOST_FACTS = 40;
 
 export type PromptFact = Pick<Fact, 'id' | 'subjectContactId' | 'statement' | 'userCorrected'>;
@@ -15,9 +14,7 @@ export async function factsForPrompt(
   contactIds: readonly string[],
 ): Promise<PromptFact[]> {
   const found = await Promise.all([
-    ...chunk([...new Set(contactIds)], VALUES_PER_QUERY).map((ids) =>
-      user.list('facts', (all) => all.where('subjectContactId', 'in', ids)),
-    ),
+    listMatching(user, 'facts', ['subjectContactId', 'in', contactIds]),
     user.list('facts', (all) => all.where('subjectContactId', '==', null)),
   ]);
   const best = found

@@ -3,6 +3,7 @@ import { DAY } from '@/constants/time';
 import { groupStories } from '@/domain/signals/stories';
 import type { SignalItem } from '@/types/signal';
 
+import { raiseAlertsIn } from '../alerts/raise';
 import { inTurn } from '../in-turn';
 import { derivedId } from '../keys';
 import { readUsage } from '../records/usage';
@@ -32,13 +33,8 @@ export async function raiseSignalAlerts(user: UserScope, urgent: SignalItem[]): 
       const usage = await readUsage(user, transaction, 'signalAlerts');
       const left = limits.signalAlertsPerDay - usage.used;
       if (left <= 0) return;
-      const raised = await transaction.getMany(
-        'alerts',
-        alerts.map(({ id }) => id),
-      );
-      const fresh = alerts.filter(({ id }) => !raised.some((old) => old.id === id)).slice(0, left);
-      for (const alert of fresh) transaction.put('alerts', alert.id, alert);
-      if (fresh.length > 0) usage.add(fresh.length);
+      const raised = await raiseAlertsIn(transaction, user, alerts, left);
+      if (raised > 0) usage.add(raised);
     }),
   );
 }

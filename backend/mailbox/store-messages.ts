@@ -1,12 +1,11 @@
-import { chunk, groupBy } from '@/domain/lists';
+import { groupBy } from '@/domain/lists';
 import { settleThread, TEXT_WINDOW_MS } from '@/domain/mail/triage';
 import type { SyncedMessage } from '@/types/message';
 
+import { listMatching } from '../records/queries';
 import type { RecordTransaction } from '../records/transaction';
 import type { UserScope } from '../records/user-scope';
 import { messageIdOf } from './message-record';
-
-const VALUES_PER_QUERY = 30;
 
 /** Some mail programs name only the message that they answer, and not the thread's first. */
 async function joinParentThreads(user: UserScope, messages: SyncedMessage[]): Promise<void> {
@@ -20,16 +19,6 @@ async function joinParentThreads(user: UserScope, messages: SyncedMessage[]): Pr
   for (const reply of replies.sort((one, other) => one.receivedAt - other.receivedAt)) {
     reply.threadId = byHeaderId.get(reply.references[0] ?? '')?.threadId ?? reply.threadId;
   }
-}
-
-async function storedThreads(user: UserScope, messages: SyncedMessage[]): Promise<SyncedMessage[]> {
-  const threadIds = [...new Set(messages.map(({ threadId }) => threadId))];
-  const found = await Promise.all(
-    chunk(threadIds, VALUES_PER_QUERY).map((ids) =>
-      user.list('messages', (all) => all.where('threadId', 'in', ids)),
-    ),
-  );
-  return found.flat();
 }
 
 function writeWithThreads(
@@ -61,7 +50,8 @@ export async function storeMessages(
   const since = user.server.now() - TEXT_WINDOW_MS;
   const live = distinct.filter(({ automatic, receivedAt }) => !automatic && receivedAt >= since);
   await joinParentThreads(user, live);
-  const threadMates = await storedThreads(user, live);
+  const threadIds = live.map(({ threadId }) => threadId);
+  const threadMates = await listMatching(user, 'messages', ['threadId', 'in', threadIds]);
 
   return user.transact(async (transaction) => {
     const [, known] = await Promise.all([

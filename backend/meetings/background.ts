@@ -1,3 +1,4 @@
+import { openStatuses } from '@/domain/commitments';
 import type { Commitment } from '@/types/commitment';
 import type { Contact } from '@/types/contact';
 import type { Meeting } from '@/types/meeting';
@@ -5,10 +6,10 @@ import type { Message } from '@/types/message';
 import type { Note } from '@/types/note';
 
 import { factsForPrompt, type PromptFact } from '../facts/for-prompt';
+import { MOST_ALTERNATIVES } from '../records/queries';
 import type { UserScope } from '../records/user-scope';
 
 const MOST_PEOPLE = 12;
-const MOST_ADDRESSES = 30;
 
 /** What the user's records hold on the people of a meeting. */
 export interface Background {
@@ -25,7 +26,7 @@ function mailWith(user: UserScope, emails: string[]): Promise<Message[]> | Messa
   if (emails.length === 0) return [];
   return user.list('messages', (all) =>
     all
-      .where('people', 'array-contains-any', [...new Set(emails)].slice(0, MOST_ADDRESSES))
+      .where('people', 'array-contains-any', [...new Set(emails)].slice(0, MOST_ALTERNATIVES))
       .orderBy('receivedAt', 'desc')
       .limit(20),
   );
@@ -40,7 +41,7 @@ async function sharedWith(
     return { commitments: [], earlierMeetings: [], debriefNotes: [], facts: [] };
   const [commitments, recent, facts] = await Promise.all([
     user.list('commitments', (all) =>
-      all.where('contactId', 'in', contactIds).where('status', 'in', ['open', 'chased']).limit(50),
+      all.where('contactId', 'in', contactIds).where('status', 'in', openStatuses).limit(50),
     ),
     user.list('meetings', (all) =>
       all

@@ -7,6 +7,7 @@ import { startModel } from '@/dev/servers/model';
 import { replyIdOf } from '@/domain/chat/replies';
 
 import { createBackend } from './backend';
+import { mailRecord } from './mail-record';
 
 /** A Wednesday. */
 export const NOW = Date.parse('2027-03-10T10:00:00+01:00');
@@ -67,17 +68,16 @@ export async function createChat({ answers = {}, settings = {}, profile = {} } =
     /** Everything that the model was sent since this was last called. */
     prompts: () => JSON.stringify(model.requests.splice(0)),
     putMail: (id: string, fields: object) =>
-      user.put('messages', id, {
-        accountId: 'mailbox',
-        folder: 'inbox',
-        threadId: id,
-        fromEmail: 'amira@example.org',
-        fromName: 'Amira Haddad',
-        people: ['amira@example.org'],
-        subject: 'Budget',
-        receivedAt: NOW - DAY,
-        state: 'waiting',
-        ...fields,
-      }),
+      user.put(
+        'messages',
+        id,
+        mailRecord(id, {
+          fromName: 'Amira Haddad',
+          subject: 'Budget',
+          receivedAt: NOW - DAY,
+          state: 'waiting',
+          ...fields,
+        }),
+      ),
   };
 }

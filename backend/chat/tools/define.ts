@@ -4,6 +4,7 @@ import type { z } from 'zod';
 import type { CollectionName } from '@/constants/collections';
 
 import { foundIn, type Found } from '../../records/found';
+import { firstAndTotal } from '../../records/queries';
 import type { UserScope } from '../../records/user-scope';
 
 export const MOST_RESULTS = 12;
@@ -29,16 +30,11 @@ export function defineTool<Input extends z.ZodObject>(
   return { description, input, run: run as ChatTool['run'] };
 }
 
-/** Reads the first records of a query, and only counts the rest. */
 export async function firstOf(
   user: UserScope,
   collection: CollectionName,
   narrow: (query: Query) => Query,
 ): Promise<Required<Results>> {
-  const records = await user.list(collection, (all) => narrow(all).limit(MOST_RESULTS));
-  const total =
-    records.length < MOST_RESULTS
-      ? records.length
-      : (await narrow(user.collection(collection)).count().get()).data().count;
-  return { found: foundIn(collection, records), total };
+  const { first, total } = await firstAndTotal(user, collection, MOST_RESULTS, narrow);
+  return { found: foundIn(collection, first), total };
 }

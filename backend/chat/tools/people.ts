@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { DAY } from '@/constants/time';
+import { openStatuses } from '@/domain/commitments';
 import { addLocalDays, startOfLocalDay } from '@/domain/local-time';
 import type { Contact } from '@/types/contact';
 
@@ -10,7 +11,6 @@ import type { UserScope } from '../../records/user-scope';
 import { factsAbout } from '../facts';
 import { defineTool, firstOf, MOST_RESULTS } from './define';
 import { search } from './memory';
-import { OPEN_STATUSES } from './promises';
 
 const MOST_NAMESAKES = 3;
 const MOST_OF_A_KIND = 4;
@@ -36,7 +36,7 @@ export const lookUpPerson = defineTool(
 async function historyWith(user: UserScope, { id, emails }: Contact): Promise<Found[]> {
   const [commitments, drafts, messages, meetings, facts] = await Promise.all([
     user.list('commitments', (all) =>
-      all.where('contactId', '==', id).where('status', 'in', OPEN_STATUSES).limit(MOST_RESULTS),
+      all.where('contactId', '==', id).where('status', 'in', openStatuses).limit(MOST_RESULTS),
     ),
     user.list('drafts', (all) =>
       all.where('contactId', '==', id).where('status', '==', 'pending').limit(MOST_OF_A_KIND),

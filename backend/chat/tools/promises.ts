@@ -1,9 +1,9 @@
 import type { Query } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
-import { defineTool, firstOf, MOST_RESULTS } from './define';
+import { openStatuses } from '@/domain/commitments';
 
-export const OPEN_STATUSES = ['open', 'chased'];
+import { defineTool, firstOf, MOST_RESULTS } from './define';
 
 const directions = { user_owes: ['owe'], owed_to_user: ['owed'], both: ['owe', 'owed'] };
 
@@ -15,7 +15,7 @@ export const listCommitments = defineTool(
   }),
   async (user, { direction, overdueOnly }) => {
     const open = (all: Query): Query =>
-      all.where('status', 'in', OPEN_STATUSES).where('direction', 'in', directions[direction]);
+      all.where('status', 'in', openStatuses).where('direction', 'in', directions[direction]);
     const dueBefore = overdueOnly ? user.server.now() : Number.MAX_SAFE_INTEGER;
     const [dated, undated] = await Promise.all([
       firstOf(user, 'commitments', (all) =>
