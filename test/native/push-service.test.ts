@@ -4,11 +4,6 @@ import { Platform } from 'react-native';
 
 import { push } from '@/dev/phone/push-service';
 
-jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
-
 const subject = { collection: 'contacts', id: 'ann' };
 const alert = { id: 'a', title: 'R&D <b>', body: 'Body', at: 0, silent: false, subject };
 
