@@ -22,6 +22,11 @@ export function ChipRow({ style, ...rest }: ViewProps): ReactElement {
   return <View style={[styles.row, styles.wrapping, style]} {...rest} />;
 }
 
+/** Tabs or a search field, above a list that sets its own padding. */
+export function ListControls({ children }: Pick<ViewProps, 'children'>): ReactElement {
+  return <View style={styles.listControls}>{children}</View>;
+}
+
 export function Divider(): ReactElement {
   return <View style={styles.divider} />;
 }
@@ -39,5 +44,6 @@ const styles = StyleSheet.create({
   grow: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center' },
   wrapping: { flexWrap: 'wrap', columnGap: space.sm },
+  listControls: { gap: space.sm, paddingHorizontal: space.md, paddingBottom: 12 },
   divider: { height: 1, backgroundColor: colors.border },
 });

@@ -7,8 +7,8 @@ import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Column, Divider } from './Layout';
+import { RowText } from './RowText';
 import { SectionLabel } from './SectionLabel';
-import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface RowContent {
@@ -53,16 +53,7 @@ function BaseRow({
   return (
     <Touchable label={detail ? `${title}, ${detail}` : title} style={styles.row} {...rest}>
       {icon && <IconTile icon={icon} tone={tone} />}
-      <Column grow>
-        <Text weight="semibold" tone={tone}>
-          {title}
-        </Text>
-        {Boolean(detail) && (
-          <Text size="caption" tone="muted">
-            {detail}
-          </Text>
-        )}
-      </Column>
+      <RowText title={title} detail={detail} tone={tone} />
       {children}
     </Touchable>
   );

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { colors, radius, space, typeScale } from '@/constants/theme';
 import { useText } from '@/hooks/use-text';
 
+import { verbatimField } from './field-kinds';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
@@ -22,8 +23,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
       <Input
         role="searchbox"
         placeholder={props.label}
-        autoCapitalize="none"
-        autoCorrect={false}
+        {...verbatimField}
         enterKeyHint="search"
         style={styles.input}
         {...props}

@@ -1,10 +1,7 @@
 import { useMemo } from 'react';
 
-import { confirmByTouch } from '@/lib/haptics';
-import type { Records } from '@/lib/records/records';
-import { showToast } from '@/lib/toast';
+import { trackSuggestion } from '@/lib/track-suggestion';
 import type { Commitment } from '@/types/commitment';
-import type { Suggestion } from '@/types/suggestion';
 import { startOfDayAhead } from '@/domain/commitments';
 import { pick } from '@/domain/records/edits';
 
@@ -13,6 +10,7 @@ import { useFormat, useProfile } from './use-profile';
 import { useRecordLayer } from './use-records';
 import { useRemoveWithUndo } from './use-remove-with-undo';
 import { useText } from './use-text';
+import { useUndoToast } from './use-undo-toast';
 
 /** Each takes an id. All but `chase` work offline and can be undone from their toast. */
 export interface CommitmentActions {
@@ -27,54 +25,21 @@ export interface CommitmentActions {
   dismiss: (suggestionId: string) => void;
 }
 
-/** Makes the commitment, and a contact if the person is none yet. Returns how to undo that. */
-function trackSuggestion(records: Records, suggestion: Suggestion): () => void {
-  const { id, direction, text, dueAt, messageId, personName, personEmail } = suggestion;
-  const known = records.all('contacts').find(({ emails }) => emails.includes(personEmail));
-  // Both take the suggestion's id, so tracking it on two devices makes each once.
-  const contactId =
-    known?.id ??
-    records.create('contacts', { name: personName.slice(0, 200), emails: [personEmail] }, id);
-  records.create(
-    'commitments',
-    {
-      direction,
-      text,
-      dueAt,
-      contactId,
-      sourceType: 'mail',
-      sourceId: messageId,
-      createdAt: Date.now(),
-    },
-    id,
-  );
-  records.update('suggestions', id, { status: 'tracked' });
-  return () => {
-    records.remove('commitments', id);
-    if (!known) records.remove('contacts', id);
-    records.update('suggestions', id, { status: 'open' });
-  };
-}
-
 export function useCommitmentActions(): CommitmentActions {
   const t = useText();
   const format = useFormat();
   const { timezone } = useProfile();
   const records = useRecordLayer();
+  const offerUndo = useUndoToast();
   const prepareDraft = usePrepareDraft();
   const removeWithUndo = useRemoveWithUndo('commitments');
 
   return useMemo(() => {
-    function announce(message: string, undo: () => void): void {
-      confirmByTouch();
-      showToast({ message, action: { label: t('common.undo'), onPress: undo } });
-    }
-
     function change(id: string, patch: Partial<Commitment>, message: string): void {
       const before = records.get('commitments', id);
       if (!before) return;
       records.update('commitments', id, patch);
-      announce(message, () => records.update('commitments', id, pick(before, Object.keys(patch))));
+      offerUndo(message, () => records.update('commitments', id, pick(before, Object.keys(patch))));
     }
 
     return {
@@ -95,14 +60,14 @@ export function useCommitmentActions(): CommitmentActions {
         void records.load('suggestions', 'contacts', 'commitments').then(() => {
           const suggestion = records.get('suggestions', id);
           if (suggestion?.status === 'open')
-            announce(t('keeper.toast.tracked'), trackSuggestion(records, suggestion));
+            offerUndo(t('keeper.toast.tracked'), trackSuggestion(records, suggestion));
         }),
       dismiss(id) {
         records.update('suggestions', id, { status: 'dismissed' });
-        announce(t('keeper.toast.dismissed'), () =>
+        offerUndo(t('keeper.toast.dismissed'), () =>
           records.update('suggestions', id, { status: 'open' }),
         );
       },
     };
-  }, [format, prepareDraft, records, removeWithUndo, t, timezone]);
+  }, [format, offerUndo, prepareDraft, records, removeWithUndo, t, timezone]);
 }

@@ -1,5 +1,4 @@
-import { limits, MEGABYTE } from '@/constants/limits';
-import { AppError } from '@/domain/app-error';
+import { checkAttachmentSize } from '@/domain/chat/attachments';
 
 import type { Disk } from './records/disk';
 import type { MediaFile, MediaStore } from './services/media-store';
@@ -19,12 +18,7 @@ export class Media {
 
   /** Keeps a file under a key of the caller's choice. Returns its url, or null without a store. */
   async keep(key: string, file: MediaFile): Promise<string | null> {
-    if (file.bytes.length > limits.attachmentBytes) {
-      throw new AppError('errors.fileTooLarge', {
-        name: file.name,
-        megabytes: limits.attachmentBytes / MEGABYTE,
-      });
-    }
+    checkAttachmentSize(file.name, file.bytes.length);
     if (!this.store) return null;
     await this.remove(key);
     const url = await this.store.put(file);

@@ -2,11 +2,12 @@ import { widgetSnapshot, type WidgetSnapshot } from '@/domain/widget-snapshot';
 import { translatorFor } from '@/locales';
 
 import { deviceLocale } from '../profile';
+import { whenSettled } from '../records/when-settled';
 import type { Runtime } from '../runtime';
 
 const SOURCES = ['users', 'briefs', 'accounts', 'messages', 'drafts'] as const;
-/** A sync changes several collections in a burst. */
-const QUIET_MS = 1_000;
+/** Keeps the first refresh out of the app's start. */
+const FIRST_REFRESH_MS = 1_000;
 
 async function currentSnapshot({ session }: Runtime): Promise<WidgetSnapshot> {
   await (await session.account())?.records.load(...SOURCES);
@@ -31,7 +32,6 @@ async function currentSnapshot({ session }: Runtime): Promise<WidgetSnapshot> {
 export function attachWidgets(runtime: Runtime): () => Promise<void> {
   const { widgets } = runtime.services;
   let shown = '';
-  let timer: ReturnType<typeof setTimeout> | undefined;
 
   async function refresh(): Promise<void> {
     const snapshot = await currentSnapshot(runtime);
@@ -40,20 +40,15 @@ export function attachWidgets(runtime: Runtime): () => Promise<void> {
     await widgets.show(snapshot);
     shown = JSON.stringify(snapshot);
   }
-  function refreshIn(delay: number): void {
-    clearTimeout(timer);
-    timer = setTimeout(() => void refresh().catch(runtime.reportCrash), delay);
-  }
+  const update = (): void => void refresh().catch(runtime.reportCrash);
 
   widgets.onRequest(() => currentSnapshot(runtime));
-  refreshIn(QUIET_MS);
+  setTimeout(update, FIRST_REFRESH_MS);
   runtime.session.whileSignedIn(({ records }) => {
-    const unsubscribe = records.store.subscribe(({ tables }, before) => {
-      if (SOURCES.some((name) => tables[name] !== before.tables[name])) refreshIn(QUIET_MS);
-    });
+    const stop = whenSettled(records, SOURCES, update);
     return () => {
-      unsubscribe();
-      refreshIn(0);
+      stop();
+      update();
     };
   });
   return refresh;

@@ -1,11 +1,11 @@
 import { AppState } from 'react-native';
 
 import type { Records } from '../records/records';
+import { whenSettled } from '../records/when-settled';
 import type { Runtime } from '../runtime';
 import { Notifier } from './notifier';
 import { promptChecks } from './prompt-checks';
 import { notificationStore } from './state';
-import { whenSettled } from './when-settled';
 
 const notifiers = new WeakMap<Records, Notifier>();
 

@@ -3,7 +3,7 @@ import { driftAlertTime } from '@/domain/drift';
 
 import type { ApiClient } from '../api';
 import type { Records } from '../records/records';
-import { whenSettled } from './when-settled';
+import { whenSettled } from '../records/when-settled';
 
 /** The versions of records on which the server's next timed check would come late. */
 function urgentChanges(records: Records, now: number): string[] {

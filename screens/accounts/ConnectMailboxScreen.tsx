@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { DiscardGuard } from '@/components/DiscardGuard';
+import { ownAddressField, verbatimField } from '@/components/field-kinds';
 import { FormField } from '@/components/FormField';
 import { PageHeader } from '@/components/Headers';
 import { LinkRow, RowGroup } from '@/components/ListRows';
@@ -21,8 +22,6 @@ import { useMailboxForm } from './mailbox-form';
 import { ServerFields } from './ServerFields';
 import { ServerVerdicts } from './ServerVerdicts';
 import { useLinkMailbox } from './use-link-mailbox';
-
-const asTyped = { autoCapitalize: 'none', autoCorrect: false } as const;
 
 export function ConnectMailboxScreen(): ReactElement {
   const { accountId } = useLocalSearchParams<{ accountId?: string }>();
@@ -85,10 +84,8 @@ function MailboxLogin({ account }: { account: Account | undefined }): ReactEleme
         control={control}
         name="address"
         label={t('accounts.connect.address')}
-        inputMode="email"
-        autoComplete="email"
         readOnly={Boolean(account)}
-        {...asTyped}
+        {...ownAddressField}
       />
       {takesPassword && (
         <FormField
@@ -102,7 +99,7 @@ function MailboxLogin({ account }: { account: Account | undefined }): ReactEleme
           }
           secureTextEntry
           onSubmitEditing={disabled ? undefined : submit}
-          {...asTyped}
+          {...verbatimField}
         />
       )}
       {hasAddress &&
@@ -135,7 +132,7 @@ function MailboxLogin({ account }: { account: Account | undefined }): ReactEleme
             control={control}
             name="username"
             label={t('accounts.connect.username')}
-            {...asTyped}
+            {...verbatimField}
           />
           <ServerFields form={form} name="imap" />
           <ServerFields form={form} name="smtp" />

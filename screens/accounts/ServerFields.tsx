@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '@/components/Chip';
+import { ChoiceChips } from '@/components/ChoiceChips';
+import { urlField } from '@/components/field-kinds';
 import { FormField } from '@/components/FormField';
-import { ChipRow, Column, Row } from '@/components/Layout';
+import { Column, Row } from '@/components/Layout';
 import { SectionLabel } from '@/components/SectionLabel';
 import { useText } from '@/hooks/use-text';
 
@@ -38,9 +39,7 @@ export function ServerFields({
             control={control}
             name={`${name}.host`}
             label={t('accounts.connect.host')}
-            inputMode="url"
-            autoCapitalize="none"
-            autoCorrect={false}
+            {...urlField}
           />
         </Column>
         <View style={styles.port}>
@@ -53,16 +52,15 @@ export function ServerFields({
           />
         </View>
       </Row>
-      <ChipRow role="radiogroup" aria-label={t('accounts.connect.security')}>
-        {(['tls', 'starttls'] as const).map((option) => (
-          <Chip
-            key={option}
-            label={option.toUpperCase()}
-            selected={option === security}
-            onPress={() => choose(option)}
-          />
-        ))}
-      </ChipRow>
+      <ChoiceChips
+        label={t('accounts.connect.security')}
+        options={[
+          { value: 'tls', label: 'TLS' },
+          { value: 'starttls', label: 'STARTTLS' },
+        ]}
+        value={security}
+        onChange={choose}
+      />
     </Column>
   );
 }

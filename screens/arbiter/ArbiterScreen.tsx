@@ -1,23 +1,22 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { ChatButton } from '@/components/ChatButton';
 import { EmptyState } from '@/components/EmptyState';
 import { TabHeader } from '@/components/Headers';
 import { IconButton } from '@/components/IconButton';
+import { ListControls } from '@/components/Layout';
 import { List } from '@/components/List';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { Spinner } from '@/components/Spinner';
-import { space } from '@/constants/theme';
 import { searchContacts, sortByDrift } from '@/domain/contacts/order';
 import { isQuiet } from '@/domain/drift';
 import { useNow } from '@/hooks/use-now';
 import { useIsReady, useRecords } from '@/hooks/use-records';
 import { useText } from '@/hooks/use-text';
-import { chatHref } from '@/lib/links';
 import type { Contact } from '@/types/contact';
 
 import { ContactRow } from './ContactRow';
@@ -45,11 +44,7 @@ export function ArbiterScreen(): ReactElement {
         >
           <IconButton icon="download" label={t('arbiter.import.title')} onPress={openImport} />
           <IconButton icon="user-plus" label={t('arbiter.add')} onPress={openForm} />
-          <IconButton
-            icon="message-circle"
-            label={t('arbiter.ask')}
-            onPress={() => router.push(chatHref('arbiter'))}
-          />
+          <ChatButton label={t('arbiter.ask')} pillar="arbiter" />
         </TabHeader>
       }
     >
@@ -73,13 +68,13 @@ function ContactList({ contacts }: { contacts: readonly Contact[] }): ReactEleme
 
   return (
     <>
-      <View style={styles.search}>
+      <ListControls>
         <SearchField
           label={t('arbiter.search', { count: contacts.length })}
           value={query}
           onChangeText={search}
         />
-      </View>
+      </ListControls>
       <List
         inTabs
         ref={list}
@@ -122,5 +117,3 @@ function NoContacts(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ search: { paddingHorizontal: space.md, paddingBottom: 12 } });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Controller, type Control } from 'react-hook-form';
 
+import { addressField } from '@/components/field-kinds';
 import { FormField } from '@/components/FormField';
 import { localeCodes, ownLanguageNames } from '@/constants/locales';
 import { useText } from '@/hooks/use-text';
@@ -36,9 +37,7 @@ export function ContactFormFields({
         name="emails"
         label={t('arbiter.form.emails')}
         hint={t('arbiter.form.emailsHint')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
+        {...addressField}
       />
       <FormField
         control={control}

@@ -4,8 +4,9 @@ import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
-import { ChipRow, Column } from '@/components/Layout';
+import { ChipRow } from '@/components/Layout';
 import { ProgressBar } from '@/components/ProgressBar';
+import { RowText } from '@/components/RowText';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useIsUnsent } from '@/hooks/use-records';
@@ -37,14 +38,7 @@ export const ContactRow = memo(function ContactRow({
         style={styles.person}
       >
         <Avatar name={name} />
-        <Column grow>
-          <Text weight="semibold" numberOfLines={2}>
-            {name}
-          </Text>
-          <Text size="caption" tone="muted">
-            {detail}
-          </Text>
-        </Column>
+        <RowText title={name} detail={detail} titleLines={2} />
         <Text weight="semibold" tone={drift > 0 ? 'gold' : 'muted'}>
           {score}
         </Text>

@@ -1,8 +1,7 @@
 import { usePrepareDraft } from '@/hooks/use-prepare-draft';
 import { useRecordLayer } from '@/hooks/use-records';
 import { useText } from '@/hooks/use-text';
-import { confirmByTouch } from '@/lib/haptics';
-import { showToast } from '@/lib/toast';
+import { useUndoToast } from '@/hooks/use-undo-toast';
 import type { Contact } from '@/types/contact';
 
 export function useContactActions({ id, name, lastInteractionAt }: Contact): {
@@ -11,20 +10,16 @@ export function useContactActions({ id, name, lastInteractionAt }: Contact): {
 } {
   const t = useText();
   const records = useRecordLayer();
+  const offerUndo = useUndoToast();
   const prepareDraft = usePrepareDraft();
   return {
     followUp: () =>
       prepareDraft({ reason: 'followup', source: { collection: 'contacts', id }, contactId: id }),
     weSpoke() {
       records.update('contacts', id, { lastInteractionAt: Date.now() });
-      confirmByTouch();
-      showToast({
-        message: t('arbiter.spokeWith', { name }),
-        action: {
-          label: t('common.undo'),
-          onPress: () => records.update('contacts', id, { lastInteractionAt }),
-        },
-      });
+      offerUndo(t('arbiter.spokeWith', { name }), () =>
+        records.update('contacts', id, { lastInteractionAt }),
+      );
     },
   };
 }

@@ -1,16 +1,15 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
+import { ChatButton } from '@/components/ChatButton';
 import { TabHeader } from '@/components/Headers';
 import { IconButton } from '@/components/IconButton';
+import { ListControls } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { SegmentedTabs } from '@/components/SegmentedTabs';
 import { limits } from '@/constants/limits';
-import { space } from '@/constants/theme';
 import { useTable } from '@/hooks/use-records';
 import { useText } from '@/hooks/use-text';
-import { chatHref } from '@/lib/links';
 
 import { ScenarioList } from '../scenarios/ScenarioList';
 import { FeedList } from './FeedList';
@@ -28,16 +27,12 @@ export function CartographerScreen(): ReactElement {
       {showsFeeds && (
         <IconButton icon="plus" label={t('feeds.new')} onPress={() => router.push('/feed/new')} />
       )}
-      <IconButton
-        icon="message-circle"
-        label={t('feeds.chat')}
-        onPress={() => router.push(chatHref('cartographer'))}
-      />
+      <ChatButton label={t('feeds.chat')} pillar="cartographer" />
     </TabHeader>
   );
   return (
     <Screen inTabs scroll={false} header={header}>
-      <View style={styles.segments}>
+      <ListControls>
         <SegmentedTabs
           value={segment}
           onChange={setSegment}
@@ -46,10 +41,8 @@ export function CartographerScreen(): ReactElement {
             { value: 'scenarios', label: t('feeds.scenariosTab') },
           ]}
         />
-      </View>
+      </ListControls>
       {showsFeeds ? <FeedList /> : <ScenarioList />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ segments: { paddingHorizontal: space.md, paddingBottom: 12 } });

@@ -5,18 +5,13 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { Chip } from '@/components/Chip';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { DiscardGuard } from '@/components/DiscardGuard';
 import { FormField } from '@/components/FormField';
 import { PageHeader } from '@/components/Headers';
 import { IconButton } from '@/components/IconButton';
-import { ChipRow, Column } from '@/components/Layout';
 import { MissingScreen } from '@/components/MissingScreen';
-import { ErrorNotice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
-import { Text } from '@/components/Text';
 import { useFetchedRecord } from '@/hooks/use-records';
 import { useOnline, useTrpc } from '@/hooks/use-runtime';
 import { useText } from '@/hooks/use-text';
@@ -26,7 +21,8 @@ import type { Feed } from '@/types/feed';
 
 import { editFeedForm } from './feed-forms';
 import { FeedPreview } from './FeedPreview';
-import { useEditFeed, useFeedStatus } from './use-feeds';
+import { StatusCard } from './StatusCard';
+import { useEditFeed } from './use-feeds';
 
 export function FeedScreen(): ReactElement {
   const t = useText();
@@ -105,45 +101,5 @@ function FeedForm({ feed, isLeaving, onRemove }: FeedFormProps): ReactElement {
       <FeedPreview url={feed.url} typedKeywords={typedKeywords} />
       <DiscardGuard isDirty={isDirty} isSaved={() => isSubmitSuccessful || isLeaving} />
     </Screen>
-  );
-}
-
-function StatusCard({ feed }: { feed: Feed }): ReactElement {
-  const t = useText();
-  const online = useOnline();
-  const { id, paused } = feed;
-  const edit = useEditFeed(id);
-  const status = useFeedStatus(feed);
-  const sync = useMutation(useTrpc().feeds.sync.mutationOptions());
-  return (
-    <Card>
-      <Column>
-        <Text selectable weight="semibold" numberOfLines={2}>
-          {feed.url ?? t('feeds.currentEvents')}
-        </Text>
-        <Text role="status" size="caption" tone={status.tone}>
-          {status.text}
-        </Text>
-      </Column>
-      <ErrorNotice error={sync.error} />
-      <ChipRow>
-        {!paused && (
-          <Chip
-            emphasis
-            icon="refresh-cw"
-            label={t('feeds.syncNow')}
-            busy={sync.isPending}
-            disabled={!online}
-            onPress={() => sync.mutate({ id })}
-          />
-        )}
-        <Chip
-          emphasis={paused}
-          icon={paused ? 'play' : 'pause'}
-          label={t(paused ? 'feeds.form.resume' : 'feeds.form.pause')}
-          onPress={() => edit({ paused: !paused })}
-        />
-      </ChipRow>
-    </Card>
   );
 }

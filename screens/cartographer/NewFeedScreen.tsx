@@ -5,6 +5,7 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
 import { DiscardGuard } from '@/components/DiscardGuard';
+import { urlField } from '@/components/field-kinds';
 import { FormField } from '@/components/FormField';
 import { PageHeader } from '@/components/Headers';
 import { ErrorNotice, Notice } from '@/components/Notice';
@@ -78,9 +79,7 @@ export function NewFeedScreen(): ReactElement {
           label={t('feeds.form.address')}
           hint={t('feeds.form.addressHint')}
           placeholder="example.com"
-          inputMode="url"
-          autoCapitalize="none"
-          autoCorrect={false}
+          {...urlField}
         />
       ) : (
         <Notice icon="globe">{t('feeds.form.currentEventsHint')}</Notice>

@@ -1,8 +1,8 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { getDocumentAsync } from 'expo-document-picker';
 
-import { limits, MEGABYTE } from '@/constants/limits';
 import { AppError } from '@/domain/app-error';
+import { checkAttachmentSize } from '@/domain/chat/attachments';
 import { useRuntime } from '@/hooks/use-runtime';
 import type { ListedFeed } from '@/types/feed';
 
@@ -14,10 +14,7 @@ export function useReadOpml(): UseMutationResult<ListedFeed[] | null, Error, voi
       // Phones know no type for OPML, so any file may be picked.
       const file = (await getDocumentAsync()).assets?.[0];
       if (!file) return null;
-      if ((file.size ?? 0) > limits.attachmentBytes) {
-        const megabytes = limits.attachmentBytes / MEGABYTE;
-        throw new AppError('errors.fileTooLarge', { name: file.name, megabytes });
-      }
+      checkAttachmentSize(file.name, file.size ?? 0);
       const base64 = await services.files.readBase64(file.uri);
       const listed = await api.feeds.readOpml.mutate({ base64 });
       if (listed.length === 0) throw new AppError('feeds.errors.emptyOpml');

@@ -7,6 +7,7 @@ import { Chip } from '@/components/Chip';
 import { IconTile } from '@/components/IconTile';
 import { ChipRow, Column, Row } from '@/components/Layout';
 import { ErrorNotice } from '@/components/Notice';
+import { RowText } from '@/components/RowText';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/hooks/use-profile';
 import { useOnline, useTrpc } from '@/hooks/use-runtime';
@@ -38,12 +39,10 @@ export function ActionCard({ messageId, index, action }: ActionCardProps): React
     <Card role="group" aria-label={title} highlighted={isOpen}>
       <Row style={styles.head}>
         <IconTile icon={icon} tone={isOpen || result ? 'gold' : 'muted'} />
-        <Column grow>
-          <Text weight="semibold">{title}</Text>
-          <Text size="caption" tone="muted">
-            {isOpen || result ? lines.filter(Boolean).join('\n') : t('chat.action.dismissed')}
-          </Text>
-        </Column>
+        <RowText
+          title={title}
+          detail={isOpen || result ? lines.filter(Boolean).join('\n') : t('chat.action.dismissed')}
+        />
       </Row>
       {result && (
         <Row>

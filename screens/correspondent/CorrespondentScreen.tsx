@@ -1,16 +1,15 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { PageHeader } from '@/components/Headers';
 import { IconButton } from '@/components/IconButton';
+import { ListControls } from '@/components/Layout';
 import { List } from '@/components/List';
 import { Screen } from '@/components/Screen';
 import { SegmentedTabs } from '@/components/SegmentedTabs';
 import { Spinner } from '@/components/Spinner';
-import { space } from '@/constants/theme';
 import { groupBy } from '@/domain/lists';
 import { useMailSync } from '@/hooks/use-mail-sync';
 import { useIsReady, useRecords, useTable } from '@/hooks/use-records';
@@ -47,9 +46,9 @@ function MailTabs({ mailboxes }: { mailboxes: Account[] }): ReactElement {
 
   return (
     <>
-      <View style={styles.tabs}>
+      <ListControls>
         <SegmentedTabs options={options} value={tab} onChange={setTab} />
-      </View>
+      </ListControls>
       <List
         key={tab}
         data={byState.get(tab) ?? []}
@@ -113,7 +112,3 @@ export function CorrespondentScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: space.md, paddingBottom: space.md },
-});

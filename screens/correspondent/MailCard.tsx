@@ -5,6 +5,7 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Column, Divider, Row } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
+import { RowText } from '@/components/RowText';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useNow } from '@/hooks/use-now';
@@ -78,14 +79,7 @@ export function MailCard({
       >
         <Row gap="md">
           <Avatar name={name} />
-          <Column grow>
-            <Text weight="semibold" numberOfLines={2}>
-              {sender}
-            </Text>
-            <Text size="caption" tone="muted">
-              {when}
-            </Text>
-          </Column>
+          <RowText title={sender} detail={when} titleLines={2} />
           <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="muted" />
         </Row>
       </Touchable>

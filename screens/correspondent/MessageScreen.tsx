@@ -1,10 +1,10 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
+import { ChatButton } from '@/components/ChatButton';
 import { Chip } from '@/components/Chip';
 import { PageHeader } from '@/components/Headers';
-import { IconButton } from '@/components/IconButton';
 import { ChipRow, Column } from '@/components/Layout';
 import { MissingScreen } from '@/components/MissingScreen';
 import { Screen } from '@/components/Screen';
@@ -14,7 +14,6 @@ import { usePrepareDraft } from '@/hooks/use-prepare-draft';
 import { useFetchedRecord } from '@/hooks/use-records';
 import { useOnline } from '@/hooks/use-runtime';
 import { useText } from '@/hooks/use-text';
-import { chatHref } from '@/lib/links';
 import type { Message } from '@/types/message';
 
 import { MailCard } from './MailCard';
@@ -70,11 +69,7 @@ function MessageWithThread({ message }: { message: Message }): ReactElement {
     <Screen
       header={
         <PageHeader title={t('mail.message')}>
-          <IconButton
-            icon="message-circle"
-            label={t('mail.askKeeper')}
-            onPress={() => router.push(chatHref('keeper', source))}
-          />
+          <ChatButton label={t('mail.askKeeper')} pillar="keeper" about={source} />
         </PageHeader>
       }
       footer={

@@ -10,7 +10,7 @@ import { LinkRow, RowGroup } from '@/components/ListRows';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { SectionLabel } from '@/components/SectionLabel';
-import { sourceIcons } from '@/components/SourceChip';
+import { sourceIcons } from '@/components/source-icons';
 import { Text } from '@/components/Text';
 import { useRecord } from '@/hooks/use-records';
 import { useTrpc } from '@/hooks/use-runtime';

@@ -1,6 +1,6 @@
 import type { Findings } from '@/types/debrief';
 
-export const findingKinds = ['commitments', 'followUps', 'notes', 'facts'] as const;
+const findingKinds = ['commitments', 'followUps', 'notes', 'facts'] as const;
 type Kind = (typeof findingKinds)[number];
 
 /** One thing that was found, as the user ticks and edits it. */

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { addressField } from '@/components/field-kinds';
 import { space } from '@/constants/theme';
 import { isUndecided, readAddresses } from '@/domain/drafts/approval';
 import { useProfile } from '@/hooks/use-profile';
@@ -12,13 +13,6 @@ import { draftLimits, type Draft } from '@/types/draft';
 
 import { HeaderField, WholeText } from './LetterFields';
 import { RewriteChips } from './RewriteChips';
-
-const addressInput = {
-  inputMode: 'email',
-  autoCapitalize: 'none',
-  autoCorrect: false,
-  spellCheck: false,
-} as const;
 
 /** The mail itself. Each edit is stored as it is typed. */
 export function Letter({ draft }: { draft: Draft }): ReactElement {
@@ -52,14 +46,14 @@ export function Letter({ draft }: { draft: Draft }): ReactElement {
         placeholder={t('drafts.fields.toPlaceholder')}
         maxLength={254}
         onChangeText={whileEditable((text) => edit({ toEmail: readAddresses(text).join(', ') }))}
-        {...addressInput}
+        {...addressField}
       />
       {(isEditable || draft.cc.length > 0) && (
         <HeaderField
           label={t('drafts.fields.cc')}
           value={readAddresses(typedCc).join() === draft.cc.join() ? typedCc : draft.cc.join(', ')}
           onChangeText={whileEditable(editCc)}
-          {...addressInput}
+          {...addressField}
         />
       )}
       <HeaderField

@@ -6,26 +6,21 @@ import { ChipRow } from '@/components/Layout';
 import { useRecordLayer } from '@/hooks/use-records';
 import { useOnline, useTrpc } from '@/hooks/use-runtime';
 import { useErrorToast, useText } from '@/hooks/use-text';
-import { showToast } from '@/lib/toast';
+import { useUndoToast } from '@/hooks/use-undo-toast';
 import { rewriteStyles, type Draft } from '@/types/draft';
 
 export function RewriteChips({ draft: { id } }: { draft: Draft }): ReactElement {
   const t = useText();
   const online = useOnline();
   const records = useRecordLayer();
+  const offerUndo = useUndoToast();
   const onError = useErrorToast();
   const rewrite = useMutation(useTrpc().drafts.rewrite.mutationOptions());
 
   function onSuccess(body: string): void {
     const before = records.get('drafts', id)?.body;
     records.update('drafts', id, { body });
-    showToast({
-      message: t('drafts.rewrite.done'),
-      action: {
-        label: t('common.undo'),
-        onPress: () => records.update('drafts', id, { body: before }),
-      },
-    });
+    offerUndo(t('drafts.rewrite.done'), () => records.update('drafts', id, { body: before }));
   }
 
   return (

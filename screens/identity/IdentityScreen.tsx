@@ -1,10 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { PageHeader } from '@/components/Headers';
+import { ListControls } from '@/components/Layout';
 import { List } from '@/components/List';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
@@ -41,9 +42,9 @@ function FactList({ facts }: { facts: readonly Fact[] }): ReactElement {
   const linkedIndex = items.findIndex(({ id }) => id === linkedId);
   return (
     <>
-      <View style={styles.search}>
+      <ListControls>
         <SearchField label={t('facts.search')} value={query} onChangeText={setQuery} />
-      </View>
+      </ListControls>
       {items.length === 0 ? (
         <EmptyState
           icon="search"
@@ -88,6 +89,5 @@ export function IdentityScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: space.md, paddingBottom: space.sm },
   subject: { paddingTop: space.sm, paddingHorizontal: space.xs },
 });

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Avatar } from '@/components/Avatar';
-import { Column, Row } from '@/components/Layout';
+import { Row } from '@/components/Layout';
+import { RowText } from '@/components/RowText';
 import { SectionLabel } from '@/components/SectionLabel';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -18,14 +19,7 @@ function Person({ name, detail }: { name: string; detail: string }): ReactElemen
   return (
     <Row>
       <Avatar name={name} />
-      <Column grow>
-        <Text weight="semibold">{name}</Text>
-        {detail !== '' && (
-          <Text size="caption" tone="muted">
-            {detail}
-          </Text>
-        )}
-      </Column>
+      <RowText title={name} detail={detail} />
     </Row>
   );
 }

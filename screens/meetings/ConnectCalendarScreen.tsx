@@ -6,6 +6,7 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
 import { DiscardGuard } from '@/components/DiscardGuard';
+import { addressField, urlField, verbatimField } from '@/components/field-kinds';
 import { FormField } from '@/components/FormField';
 import { PageHeader } from '@/components/Headers';
 import { ErrorNotice, Notice } from '@/components/Notice';
@@ -49,7 +50,6 @@ export function ConnectCalendarScreen(): ReactElement {
     );
   }
 
-  const verbatim = { control, autoCapitalize: 'none', autoCorrect: false } as const;
   return (
     <Screen
       offlineDetail={t('calendar.offline')}
@@ -80,21 +80,22 @@ export function ConnectCalendarScreen(): ReactElement {
         }}
       />
       <Text tone="muted">{t(`calendar.about.${kind}`)}</Text>
-      <FormField {...verbatim} name="url" label={t(`calendar.address.${kind}`)} inputMode="url" />
+      <FormField control={control} name="url" label={t(`calendar.address.${kind}`)} {...urlField} />
       {kind === 'caldav' && (
         <>
           <FormField
-            {...verbatim}
+            control={control}
             name="username"
             label={t('calendar.username')}
-            inputMode="email"
+            {...addressField}
           />
           <FormField
-            {...verbatim}
+            control={control}
             secureTextEntry
             name="password"
             label={t('calendar.password')}
             hint={t('calendar.passwordHint')}
+            {...verbatimField}
           />
         </>
       )}

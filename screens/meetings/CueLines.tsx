@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Divider, Row } from '@/components/Layout';
 import { SectionLabel } from '@/components/SectionLabel';
-import { sourceIcons } from '@/components/SourceChip';
+import { sourceIcons } from '@/components/source-icons';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { isOpen } from '@/domain/commitments';

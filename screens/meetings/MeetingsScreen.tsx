@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { PageHeader } from '@/components/Headers';
 import { IconButton } from '@/components/IconButton';
+import { ListControls } from '@/components/Layout';
 import { List } from '@/components/List';
 import { Screen } from '@/components/Screen';
 import { SectionLabel } from '@/components/SectionLabel';
@@ -84,13 +85,13 @@ export function MeetingsScreen(): ReactElement {
         </PageHeader>
       }
     >
-      <View style={styles.tabs}>
+      <ListControls>
         <SegmentedTabs
           options={sides.map((value) => ({ value, label: t(`meetings.${value}`) }))}
           value={side}
           onChange={setSide}
         />
-      </View>
+      </ListControls>
       {items.length === 0 ? (
         <NoMeetings side={side} />
       ) : (
@@ -107,6 +108,5 @@ export function MeetingsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: space.md, paddingBottom: space.sm },
   day: { paddingTop: space.sm, paddingHorizontal: space.xs },
 });

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Button } from '@/components/Button';
+import { urlField } from '@/components/field-kinds';
 import { FormField } from '@/components/FormField';
 import { Sheet } from '@/components/Sheet';
 import { useText } from '@/hooks/use-text';
@@ -36,9 +37,7 @@ export function LinkSheet({ onLink, onClose }: LinkSheetProps): ReactElement {
         name="url"
         label={t('notes.link.address')}
         placeholder="example.com"
-        inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
+        {...urlField}
         onSubmitEditing={submit}
       />
       <Button label={t('common.add')} onPress={submit} />

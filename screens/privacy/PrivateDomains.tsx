@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
+import { urlField } from '@/components/field-kinds';
 import { FormField } from '@/components/FormField';
 import { IconButton } from '@/components/IconButton';
 import { ChipRow } from '@/components/Layout';
@@ -47,9 +48,7 @@ export function PrivateDomains(): ReactElement {
         name="domain"
         label={t('privacy.domains.label')}
         placeholder="example.org"
-        inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
+        {...urlField}
         onSubmitEditing={add}
         trailing={<IconButton kind="bare" icon="plus" label={t('common.add')} onPress={add} />}
       />

@@ -7,11 +7,10 @@ import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Button } from '@/components/Button';
-import { Chip } from '@/components/Chip';
+import { ChoiceChips } from '@/components/ChoiceChips';
 import { DiscardGuard } from '@/components/DiscardGuard';
 import { FormField } from '@/components/FormField';
 import { PageHeader } from '@/components/Headers';
-import { ChipRow } from '@/components/Layout';
 import { ErrorNotice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { SectionLabel } from '@/components/SectionLabel';
@@ -74,16 +73,15 @@ export function NewScenarioScreen(): ReactElement {
         control={control}
         name="horizon"
         render={({ field }) => (
-          <ChipRow role="radiogroup" aria-label={t('scenarios.form.horizon')}>
-            {horizonSchema.options.map((horizon) => (
-              <Chip
-                key={horizon}
-                label={t(`scenarios.horizon.${horizon}`)}
-                selected={field.value === horizon}
-                onPress={() => field.onChange(horizon)}
-              />
-            ))}
-          </ChipRow>
+          <ChoiceChips
+            label={t('scenarios.form.horizon')}
+            options={horizonSchema.options.map((value) => ({
+              value,
+              label: t(`scenarios.horizon.${value}`),
+            }))}
+            value={field.value}
+            onChange={field.onChange}
+          />
         )}
       />
       <Controller

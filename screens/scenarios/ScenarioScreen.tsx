@@ -1,12 +1,12 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { ChatButton } from '@/components/ChatButton';
 import { Chip } from '@/components/Chip';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { PageHeader } from '@/components/Headers';
-import { IconButton } from '@/components/IconButton';
 import { ChipRow } from '@/components/Layout';
 import { MissingScreen } from '@/components/MissingScreen';
 import { Screen } from '@/components/Screen';
@@ -15,7 +15,6 @@ import { useNow } from '@/hooks/use-now';
 import { useFormat } from '@/hooks/use-profile';
 import { useFetchedRecord, useRecordLayer } from '@/hooks/use-records';
 import { useText } from '@/hooks/use-text';
-import { chatHref } from '@/lib/links';
 import { goBack } from '@/lib/navigation';
 
 import { Headlines } from './Headlines';
@@ -37,10 +36,10 @@ export function ScenarioScreen(): ReactElement {
     <Screen
       header={
         <PageHeader title={t('scenarios.title')}>
-          <IconButton
-            icon="message-circle"
+          <ChatButton
             label={t('scenarios.ask')}
-            onPress={() => router.push(chatHref('cartographer', { collection: 'scenarios', id }))}
+            pillar="cartographer"
+            about={{ collection: 'scenarios', id }}
           />
         </PageHeader>
       }

@@ -6,7 +6,7 @@ import { TouchableCard } from '@/components/Card';
 import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { Column } from '@/components/Layout';
-import { sourceIcons } from '@/components/SourceChip';
+import { sourceIcons } from '@/components/source-icons';
 import { Text } from '@/components/Text';
 import { hitOf, type SearchHit } from '@/domain/search/hit';
 import type { Query } from '@/domain/search/query';

@@ -3,14 +3,14 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/Chip';
+import { ChoiceChips } from '@/components/ChoiceChips';
 import { EmptyState } from '@/components/EmptyState';
 import { PageHeader } from '@/components/Headers';
-import { ChipRow, Column, Row } from '@/components/Layout';
+import { Column, ListControls, Row } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { Spinner } from '@/components/Spinner';
-import { space } from '@/constants/theme';
 import { parseQuery, queryLimits } from '@/domain/search/query';
 import { resultTypes, type ResultType } from '@/domain/search/sources';
 import { useProfile } from '@/hooks/use-profile';
@@ -70,13 +70,18 @@ export function SearchScreen(): ReactElement {
       header={<PageHeader title={t('search.title')} />}
       offlineDetail={t('search.offline')}
     >
-      <Column gap="sm" style={styles.controls}>
+      <ListControls>
         <SearchField autoFocus label={t('search.field')} value={text} onChangeText={setText} />
         {type && (
-          <ChipRow role="radiogroup" aria-label={t('search.scope')}>
-            <Chip label={t('search.everything')} selected={false} onPress={() => setType(null)} />
-            <Chip label={t(`search.types.${type}`)} selected onPress={() => setType(type)} />
-          </ChipRow>
+          <ChoiceChips
+            label={t('search.scope')}
+            options={[
+              { value: null, label: t('search.everything') },
+              { value: type, label: t(`search.types.${type}`) },
+            ]}
+            value={type}
+            onChange={setType}
+          />
         )}
         {query.isCut && <Notice>{t('search.cut')}</Notice>}
         {server.hasFailed && (
@@ -87,7 +92,7 @@ export function SearchScreen(): ReactElement {
             <Chip label={t('common.retry')} onPress={server.retry} />
           </Row>
         )}
-      </Column>
+      </ListControls>
       {results()}
     </Screen>
   );
@@ -104,5 +109,4 @@ function Hint({ title, message }: { title: string; message: string }): ReactElem
 
 const styles = StyleSheet.create({
   hint: { flexGrow: 1 },
-  controls: { paddingHorizontal: space.md, paddingBottom: space.sm },
 });

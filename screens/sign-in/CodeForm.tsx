@@ -4,12 +4,12 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Button } from '@/components/Button';
+import { codeField, newPasswordField } from '@/components/field-kinds';
 import { FormField } from '@/components/FormField';
 import { ErrorNotice, Notice } from '@/components/Notice';
 import { useText } from '@/hooks/use-text';
 import { newPassword, typedCode, type CodePurpose } from '@/types/sign-in';
 
-import { codeField, newPasswordField } from './field-kinds';
 import { useRedeem, useRequestCode } from './use-sign-in';
 
 interface CodeFormProps {

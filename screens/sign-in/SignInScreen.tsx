@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Button } from '@/components/Button';
+import { newPasswordField, ownAddressField, passwordField } from '@/components/field-kinds';
 import { FormField } from '@/components/FormField';
 import { ErrorNotice } from '@/components/Notice';
 import { useText } from '@/hooks/use-text';
@@ -11,7 +12,6 @@ import { newPassword, typedEmail } from '@/types/sign-in';
 
 import { BrandPage } from './BrandPage';
 import { CodeForm } from './CodeForm';
-import { emailField, newPasswordField, passwordField } from './field-kinds';
 import { usePasswordSignIn, useRegister, useRequestCode } from './use-sign-in';
 
 const emailOnly = z.object({ name: z.string(), email: typedEmail, password: z.string() });
@@ -82,7 +82,7 @@ export function SignInScreen(): ReactElement {
         name="email"
         label={t('signIn.email')}
         onSubmitEditing={submit}
-        {...emailField}
+        {...ownAddressField}
       />
       {mode === 'password' && (
         <FormField

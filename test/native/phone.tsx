@@ -5,7 +5,7 @@ import { format } from 'node:util';
 import { afterEach, beforeEach, expect, jest } from '@jest/globals';
 import notifee, { EventType } from '@notifee/react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import { getLinkingURL } from 'expo-linking';
 import { AppState, Linking } from 'react-native';

@@ -1,6 +1,6 @@
 import type { CollectionName } from '@/constants/collections';
 
-import type { Records } from '../records/records';
+import type { Records } from './records';
 
 /** Long enough for a burst to arrive whole, and to stay out of the way of the edit that caused it. */
 const SETTLE_MS = 1_000;
@@ -8,7 +8,7 @@ const SETTLE_MS = 1_000;
 /** Calls `react` at the start, and whenever changes to these collections or the connection pause. */
 export function whenSettled(
   records: Records,
-  collections: CollectionName[],
+  collections: readonly CollectionName[],
   react: () => void,
 ): () => void {
   let timer = setTimeout(react, SETTLE_MS);

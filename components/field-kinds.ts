@@ -1,11 +1,14 @@
 import type { TextInputProps } from 'react-native';
 
-export const emailField: TextInputProps = {
-  inputMode: 'email',
-  autoComplete: 'email',
+/** Left exactly as it is typed. */
+export const verbatimField: TextInputProps = {
   autoCapitalize: 'none',
   autoCorrect: false,
+  spellCheck: false,
 };
+export const urlField: TextInputProps = { ...verbatimField, inputMode: 'url' };
+export const addressField: TextInputProps = { ...verbatimField, inputMode: 'email' };
+export const ownAddressField: TextInputProps = { ...addressField, autoComplete: 'email' };
 export const passwordField: TextInputProps = {
   secureTextEntry: true,
   autoComplete: 'current-password',
