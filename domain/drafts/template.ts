@@ -2,6 +2,8 @@ import type { Locale } from '@/constants/locales';
 import { translatorFor } from '@/locales';
 import type { Draft } from '@/types/draft';
 
+import { firstNameOf } from '../person-name';
+
 export interface Manner {
   language: Locale;
   formality: 'formal' | 'informal';
@@ -32,10 +34,4 @@ export function templateWording(
       t(`drafts.template.${formality}.closing`),
     ].join('\n\n'),
   };
-}
-
-/** Also of "Weber, Jonas" and "Dr. Jonas Weber". */
-function firstNameOf(name: string): string {
-  const words = name.slice(name.indexOf(',') + 1).split(' ');
-  return words.find((word) => word && !word.endsWith('.')) ?? '';
 }

@@ -176,3 +176,13 @@ test.each([
 ])('in %s, %j is woven in as %j', (locale, text, woven) => {
   expect(asInfinitive(text, locale)).toBe(woven);
 });
+
+test("names and titles from an office's mail are said as a person would", () => {
+  const mail = { fromName: 'Roth, Eva (Sales)', subject: 'RE: [EXT] Figures', receivedAt: 0 };
+  const text = textOf({
+    contacts: [{ ...amira, name: 'Haddad, Amira' }],
+    meetings: [meeting('FW: Helvane <> Nordvolt', '10:30', ['amira'])],
+    waitingMail: counted([record('messages', 'mail', mail)]),
+  });
+  expect(text).toMatch(/Eva Roth [^(]*“Figures”.*Amira Haddad.*“Helvane & Nordvolt”/s);
+});

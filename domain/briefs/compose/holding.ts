@@ -7,7 +7,6 @@ import type { BriefFacts } from './facts';
 import { accountBehind, hasAccount, sayAccountGap } from './gaps';
 import { promisesDue, sayPromise } from './promises';
 import { ref, type Script } from './script';
-import { withoutReplyPrefix } from './speakable';
 
 const HELD = new Set(['commitments', 'drafts', 'messages']);
 
@@ -23,7 +22,7 @@ export function sayDraft(script: Script, draft: Draft): void {
   script.say(
     script.phrase(`draft.${draft.status === 'failed' ? 'failed' : waiting}`, {
       name,
-      subject: script.quote(withoutReplyPrefix(draft.subject)),
+      subject: script.quote(draft.subject),
     }),
     ref('drafts', draft),
   );
@@ -31,8 +30,8 @@ export function sayDraft(script: Script, draft: Draft): void {
 
 export function sayWaitingMail(script: Script, message: Message): void {
   const params = {
-    name: script.name(message.fromName),
-    subject: script.quote(withoutReplyPrefix(message.subject)),
+    name: script.person(message.fromName),
+    subject: script.quote(message.subject),
     when: script.day(message.receivedAt),
   };
   script.say(

@@ -51,7 +51,7 @@ function attendeeNames(script: Script, meeting: Meeting): string {
   const known = new Set(contacts.flatMap(({ emails }) => emails));
   const everyone = [...contacts, ...meeting.attendees.filter(({ email }) => !known.has(email))];
   const names = everyone
-    .map(({ name }) => script.name(name))
+    .map(({ name }) => script.person(name))
     .filter(Boolean)
     .slice(0, everyone.length === NAMED_ATTENDEES + 1 ? undefined : NAMED_ATTENDEES);
   const [firstName] = names[0]?.split(' ') ?? [];

@@ -46,7 +46,7 @@ function newsSentence(script: Script, named: NamedInNews, contact: Contact, befo
 /** Says how long a contact has been quiet, together with their news, which it takes from `unsaid`. */
 function sayQuiet(script: Script, contact: Contact, unsaid: Set<NamedInNews>): void {
   const sentence = script.varied(['relations.quiet.a', 'relations.quiet.b', 'relations.quiet.c'], {
-    name: script.name(contact.name) || script.phrase('aContact'),
+    name: script.person(contact.name) || script.phrase('aContact'),
     days: daysSilent(script.facts, contact),
   });
   const named = [...unsaid].find(({ contacts }) => contacts.some(({ id }) => id === contact.id));

@@ -3,8 +3,9 @@ import { DAY } from '@/constants/time';
 import { translatorFor, type TextKey, type TextParams } from '@/locales';
 import type { SourceRef } from '@/types/common';
 
+import { spokenName } from '../../person-name';
 import type { BriefFacts } from './facts';
-import { speakable, withSingleStops } from './speakable';
+import { speakable, withoutMailPrefixes, withSingleStops } from './speakable';
 import { spokenDay, spokenTime } from './spoken-time';
 
 type PhraseOf<Key> = Key extends `brief.say.${infer Phrase}` ? Phrase : never;
@@ -70,7 +71,9 @@ export class Script {
 
   /** The first source is what the line is about. */
   say(text: string, ...sources: SourceRef[]): void {
-    this.lines.push({ text: withSingleStops(text), sources });
+    // A stand-in for a name may open the sentence. "eBay" keeps its spelling.
+    const sentence = text.replace(/^\p{Ll}(?=\p{Ll}+ )/u, (letter) => letter.toUpperCase());
+    this.lines.push({ text: withSingleStops(sentence), sources });
     const [subject] = sources;
     if (subject) this.said.add(`${subject.collection}/${subject.id}`);
   }
@@ -102,7 +105,7 @@ export class Script {
   }
 
   quote(text: string): string {
-    return speakable(text, this.depth.quoted) || this.phrase('untitled');
+    return speakable(withoutMailPrefixes(text), this.depth.quoted) || this.phrase('untitled');
   }
 
   /** Empty for a name that cannot be spoken, such as an address. */
@@ -110,9 +113,13 @@ export class Script {
     return speakable(name, LONGEST_NAME);
   }
 
+  person(name: string): string {
+    return this.name(spokenName(name));
+  }
+
   /** The first name alone, where the sentence before has just given the whole of it and no other's. */
   contactName(contactId: string | null, before = this.lines.at(-1)?.text ?? ''): string {
-    const name = this.name(this.facts.contacts.get(contactId ?? '')?.name ?? '');
+    const name = this.person(this.facts.contacts.get(contactId ?? '')?.name ?? '');
     const firstName = PLAIN_FULL_NAME.exec(name)?.[1];
     if (!firstName || FORMS_OF_ADDRESS.has(firstName) || !before.includes(name)) return name;
     return before.replaceAll(name, '').includes(firstName) ? name : firstName;

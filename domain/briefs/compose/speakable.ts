@@ -6,14 +6,14 @@ const NOT_FOR_THE_EAR = [
   /[*_`#~^[\]{}\\"“”„«»]/gu,
   /[(<]\s*[)>]/gu,
 ];
-const REPLY_PREFIXES = /^(?:\s*(?:re|aw|wg|tr|fwd?)\s*:)+/iu;
+const MAIL_PREFIXES = /^(?:\s*(?:(?:re|aw|wg|tr|fwd?)\s*:|\[ext(?:ern\w*)?\]))+/iu;
 const LONGEST_READ = 2_000;
 
 /** Text from a record, without addresses, markup or closing punctuation, cut at a word. */
 export function speakable(text: string, longest: number): string {
   const plain = NOT_FOR_THE_EAR.reduce(
     (rest, pattern) => rest.replace(pattern, ' '),
-    text.slice(0, LONGEST_READ),
+    text.slice(0, LONGEST_READ).replaceAll(' <> ', ' & '),
   )
     .replace(/\s+/gu, ' ')
     .replace(/ ?\| ?/gu, ', ')
@@ -23,8 +23,8 @@ export function speakable(text: string, longest: number): string {
   return cut.replace(/^[\s,.:;–—-]+(?!\d)|[\s,.:;…–—-]+$/gu, '');
 }
 
-export function withoutReplyPrefix(subject: string): string {
-  return subject.replace(REPLY_PREFIXES, '');
+export function withoutMailPrefixes(subject: string): string {
+  return subject.replace(MAIL_PREFIXES, '');
 }
 
 /** A template's full stop gives way to the mark that the inserted text ends with. */
