@@ -57,9 +57,15 @@ export const spokenRules: DayRule[] = [
     ),
     dayOfMonth,
   ],
+  [
+    words(
+      '(?:(?:mon|tues|wednes|thurs|fri|satur|sun)day),? (\\d\\d?)(?:st|nd|rd|th)|(?:lun|mar|mercre|jeu|vendre|same)di (\\d\\d?)(?=[.,]|$| a )|\\w+(?:tag|woch),? de[nm] (\\d\\d?)',
+    ),
+    dayOfMonth,
+  ],
   [words(`${WEEKS} (?:from now|(?:from )?today)`), (today, [count]) => weeksAfter(today, count)],
   ...WEEKDAYS.map((name, weekday): DayRule => [
-    words(`${WEEKS} (?:from|on) (?:${name})`),
+    words(`${WEEKS} (?:from|on) (?:${name})|(?:${name}) en huit`),
     (today, [count]) => weeksAfter(comingWeekday(weekday, today), count),
   ]),
   [words('(?:with)?in a fortnight'), (today) => addLocalDays(today, 14)],

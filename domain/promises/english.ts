@@ -23,7 +23,7 @@ const OFFER = new RegExp(
   'g',
 );
 const ARRANGED =
-  /\b(?:(?:^|(?:i'm|i am|we're|we are) )(?:send|call|mail|deliver|submitt|shipp|bring|pay)ing(?! (?:is|was|costs?|about|regarding)\b)|you(?:'ll| will| should) (?:have(?! to| \w+e[dn]\b)|get|receive|hear)|(?:^|you can )expect (?:it|my|our|the)|will be (?:with you|in your inbox|on your desk))\b/;
+  /\b(?:(?:^|(?:i'm|i am|we're|we are) )(?:send|call|mail|deliver|submitt|shipp|bring|pay)ing(?! (?:is|was|costs?|about|regarding)\b)|you(?:'ll| will| should) (?:have(?! to| \w+e[dn]\b)|get|receive|hear)|(?:^|you can )expect (?:it|my|our|the)|(?:i|we) (?:should|expect to) have (?:it|them|that|the|an?)|will be (?:with you|in your inbox|on your desk))\b/;
 const THROUGH_OTHERS = new RegExp(
   `\\b(?:my|our) (?:\\w+ )?(?:team|office|assistant|colleague) will${ADVERBS} ${DEED}\\b`,
 );
@@ -31,11 +31,12 @@ const THROUGH_OTHERS = new RegExp(
 /** Negation, and states and feelings, which are foreseen and not promised. */
 const NO_DEED =
   /^(?:not|never|no longer|hardly|need|want|know|understand|appreciate|miss|love|like|enjoy|regret|admit|bet|guess|assume|say(?: that|$)|lose|fail|end up|run (?:into|out)|encounter|hit|face|feel|wait|await|see(?: you|$)|have (?:a lot|more|less|no|time|trouble|problems?|fun)|be(?! (?:\w+ing|in touch|sure to|there|right back|(?:able|happy|glad) to)))\b/;
-const WHEREABOUTS =
-  /^(?:be (?:travell?ing|flying|leaving|working (?:from|remotely))|have (?:only )?(?:limited|little)|pass$|(?:the|an?|my|our|your) )/;
+/** What befalls the writer, such as a journey. */
+const CIRCUMSTANCE =
+  /^(?:be (?:travell?ing|flying|leaving|working (?:from|remotely))|have (?:only )?(?:limited|little)|pass$|have been |turn \d|\w+ nothing\b|(?:the|an?|my|our|your) )/;
 const SHARED_FORECAST = /^(?:we|have to|see|get into|be (?:talking|seeing|getting))\b/;
 const DOUBT =
-  /(?:\b(?:if|unless|whether|how|when|so that|hope|hopefully|afraid)|(?:\bdoubt|\bunlikely|(?:n't|\bnot|cannot) (?:\w+ )?(?:think|believe|sure|know|promise|guarantee|say))(?: that)?) $/;
+  /(?:\b(?:if|unless|whether|how|when|so that|hope|hopefully|afraid)|(?:\bdoubt|\bunlikely|\bno (?:way|chance)|\bnever (?:said|promised)|(?:n't|\bnot|cannot) (?:\w+ )?(?:think|believe|sure|know|promise|guarantee|say))(?: that)?) $/;
 
 function isFirm(clause: string, { index }: RegExpExecArray): boolean {
   return !DOUBT.test(clause.slice(0, index));
@@ -46,7 +47,7 @@ export function promisesInEnglish(clause: string, saysWhen: () => boolean): bool
     const rest = clause.slice(match.index + match[0].length);
     const isForecast =
       NO_DEED.test(rest) ||
-      WHEREABOUTS.test(rest) ||
+      CIRCUMSTANCE.test(rest) ||
       (match[1] === 'we' && SHARED_FORECAST.test(rest));
     return !isForecast && isFirm(clause, match);
   });

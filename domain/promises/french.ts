@@ -14,7 +14,8 @@ const PLEDGES = [
   `${SUBJECT}${PRONOUNS}(?:tiens|tenons|tient) (?:au courant|informe)`,
   `${SUBJECT}(?:reviens|revenons|revient) vers (?:vous|toi)$`,
 ].map((source) => new RegExp(source));
-const WILL_NOT_FAIL = /\b(?:je ne manquerai|nous ne manquerons) pas\b/;
+const WILL_NOT_FAIL =
+  /\b(?:je|nous) (?:ne manquer|n'oublier)(?:ai|ons) pas d|\bcompte[rz]? sur (?:moi|nous)\b(?<!pas .*)/;
 /** The present tense promises only together with a time to come. */
 const PRESENT = new RegExp(
   `${SUBJECT}${PRONOUNS}(?:(?:r?envo[iy]|transmet|remet|r?appel|(?:re)?contact|prepar|regard|verifi|fai|revien|reven|repond|donn|livr|pai|pay|regl|sign|termin|finalis|fini|reli|partag|apport|ecri|pass|reserv|occup|communiqu|adress|confirm(?=e (?:ca|cela)\\b)|(?:re)?di)[ltvs]?(?:e|s|t|ons|sons)?|peux|pouvons)\\b|\\b(?:vous|tu) ${PRONOUNS}(?:recevr|aur)(?:ez|as)\\b(?! besoin)`,
@@ -24,7 +25,14 @@ const SOON =
 const NO_PROMISE =
   /\b(?:ne |n'|pas\b|jamais|peut-etre|ci-joint|piece jointe|si (?:je|j'|nous|on)\b|rappel(?:le|ons) qu\w*|(?:fais|faisons) suite|doute que|espere que)/;
 
+/** A negation after one of these does not deny what came before it. */
+const SUBORDINATE = / (?:si|s'il|qui|car|parce qu\w*)\b.*/;
+
 export function promisesInFrench(clause: string, saysWhen: () => boolean): boolean {
+  return promises(clause, saysWhen) || promises(clause.replace(SUBORDINATE, ''), saysWhen);
+}
+
+function promises(clause: string, saysWhen: () => boolean): boolean {
   if (WILL_NOT_FAIL.test(clause)) return true;
   if (NO_PROMISE.test(clause)) return false;
   return (
