@@ -4,6 +4,7 @@ import type { CalendarLogin } from '@/types/calendar-login';
 import { LoginRefused } from '../accounts/status';
 import { dial } from '../dialler/dial';
 import type { UserScope } from '../records/user-scope';
+import { limitedEffort } from './ics/effort';
 import type { CalendarContent } from './ics/read';
 import type { Period } from './ics/series';
 import { calendarLimits } from './limits';
@@ -42,9 +43,9 @@ export async function downloadCalendar(
     }),
     import('./ics/read'),
   ]);
-  const contents = files.map((file) => readCalendar(file, period, user.profile.timezone));
+  const spend = limitedEffort();
+  const contents = files.map((file) => readCalendar(file, period, user.profile.timezone, spend));
   const occurrences = contents.flatMap((content) => content.occurrences);
-  if (occurrences.length > calendarLimits.meetings) throw new AppError('calendar.errors.tooMany');
   const { hostname } = new URL(login.url);
   return {
     name: login.kind === 'link' ? contents[0]?.name || hostname : `${login.username} · ${hostname}`,

@@ -9,4 +9,5 @@ export const calendarLimits = {
   daysAhead: 45,
   meetings: 10_000,
   attendees: 50,
+  processorMs: 10_000,
 } as const;

@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { readCalendar } from './read';
 
@@ -81,6 +81,20 @@ describe('series', () => {
   test('a series on the 31st is still on the 31st after a February', () => {
     const monthly = event('DTSTART:20261231T090000Z', 'RRULE:FREQ=MONTHLY;COUNT=9');
     expect(startsOf(file(monthly))).toEqual(['03-31T09:00']);
+  });
+
+  test.each([
+    ['HOURLY', 0],
+    ['MINUTELY', 3],
+  ])('thousands of %s series are refused, not worked out', (unit, secondsEach) => {
+    let seconds = 0;
+    const clock = vi.spyOn(process, 'cpuUsage');
+    onTestFinished(() => clock.mockRestore());
+    clock.mockImplementation(() => ({ user: 1e6 * (seconds += secondsEach), system: 0 }));
+    const series = Array.from({ length: 5_000 }, (_, index) =>
+      event('DTSTART:20270101T090000Z', `RRULE:FREQ=${unit}`).with(1, `UID:${index}`),
+    );
+    expect(() => read(file(...series))).toThrow('calendar.errors.tooMany');
   });
 
   test('a moved instance keeps its key', () => {

@@ -3,6 +3,7 @@ import { AppError } from '@/domain/app-error';
 import { groupBy } from '@/domain/lists';
 
 import { calendarText, componentsOf, plainText, unfold } from './content-lines';
+import { limitedEffort } from './effort';
 import { CalendarEvent, type Participant } from './event';
 import { instantOf } from './moments';
 import { instancesOf, type Instance, type Period } from './series';
@@ -32,6 +33,7 @@ export function readCalendar(
   content: Buffer | string,
   period: Period,
   zone: string,
+  spend = limitedEffort(),
 ): CalendarContent {
   const text = unfold(typeof content === 'string' ? content : calendarText(content));
   if (!/BEGIN:VCALENDAR/i.test(text)) throw new AppError('calendar.errors.notACalendar');
@@ -53,14 +55,17 @@ export function readCalendar(
   }
 
   const identified = events.flatMap((event) => orSkip(() => [{ event, uid: uidOf(event) }]));
-  const occurrences = [...groupBy(identified, ({ uid }) => uid)].flatMap(([uid, series]) =>
-    orSkip(() =>
+  const occurrences = [...groupBy(identified, ({ uid }) => uid)].flatMap(([uid, series]) => {
+    const found = orSkip(() =>
       instancesOf(
         series.map(({ event }) => event),
         period,
+        spend,
       ).flatMap((instance) => occurrenceIn(period, uid, instance, zone) ?? []),
-    ),
-  );
+    );
+    spend(found.length);
+    return found;
+  });
   const name = plainText(/^X-WR-CALNAME[^:\n]*:(.*)/im.exec(text)?.[1]);
   return { name, occurrences, unreadable };
 }

@@ -2,6 +2,7 @@ import { RRuleTemporal } from 'rrule-temporal';
 
 import { DAY } from '@/constants/time';
 
+import type { Effort } from './effort';
 import type { CalendarEvent, Span } from './event';
 import { dayMeantBy, instantOf, midnightOf, readMoment, type Moment } from './moments';
 
@@ -73,13 +74,21 @@ function keyOf(start: Moment, isDate = start.isDate): number {
   return isDate ? dayMeantBy(start) : instantOf(start);
 }
 
-function plannedInstances(event: CalendarEvent, index: number, period: Period): Instance[] {
+function plannedInstances(
+  event: CalendarEvent,
+  index: number,
+  period: Period,
+  spend: Effort,
+): Instance[] {
   const { start } = event;
   const rules = event.all('RRULE').filter(({ value }) => value !== '');
   const extra = event.spans('RDATE');
   if (rules.length + extra.length === 0) return [{ key: index, start, event }];
   const starts = rules.length
-    ? rules.flatMap(({ value }) => repeat(value, start, period))
+    ? rules.flatMap(({ value }) => {
+        spend();
+        return repeat(value, start, period);
+      })
     : [start];
   return [...starts.map((each) => ({ start: each })), ...extra].map((span) => ({
     ...span,
@@ -103,7 +112,7 @@ function carryForward(instance: Instance, changes: Change[]): Instance {
 }
 
 /** What takes place of the events that share a UID: at least everything that starts in the period. */
-export function instancesOf(events: CalendarEvent[], period: Period): Instance[] {
+export function instancesOf(events: CalendarEvent[], period: Period, spend: Effort): Instance[] {
   const versions = events.filter(({ replaces }) => !replaces);
   const sequence = Math.max(...versions.map((event) => event.sequence));
   const current = versions.filter((event) => event.sequence === sequence);
@@ -120,7 +129,7 @@ export function instancesOf(events: CalendarEvent[], period: Period): Instance[]
   );
 
   const planned = current
-    .flatMap((event, index) => plannedInstances(event, index, period))
+    .flatMap((event, index) => plannedInstances(event, index, period, spend))
     .filter(({ start }) => !isExcluded(start) && !isChanged(start))
     .map((instance) => carryForward(instance, lasting));
   const changed = changes
