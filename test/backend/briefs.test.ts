@@ -189,3 +189,18 @@ test('the busiest day is really spoken within five minutes, and its audio is ser
   clock.now += HOUR;
   expect((await fetch(address)).status).toBe(403);
 });
+
+test('a voice that never ends its sentences leaves the text, and no audio', async () => {
+  const speech = await running(startSpeech(0, { speak: async () => new Int16Array(2_450_000) }));
+  const { user, briefNow, watch } = await setUp({ SPEECH_URL: speech.url });
+  await watch([
+    'Norway raises its forecast',
+    'Ports reopen',
+    'Rail strike ends',
+    'Wheat is dearer',
+  ]);
+  await expect(briefNow()).rejects.toMatchObject({ cause: { code: 'brief.errors.speech' } });
+  expect(await user.list('briefs')).toMatchObject([
+    { status: 'failed', audio: null, sections: { length: 4 } },
+  ]);
+});

@@ -1,9 +1,9 @@
 import type { Query } from 'firebase-admin/firestore';
 
-import type { CollectionName } from '@/constants/collections';
 import { DAY } from '@/constants/time';
 import { FULL_DEPTH } from '@/domain/briefs/compose';
-import type { BriefFacts, Counted } from '@/domain/briefs/compose/facts';
+import type { BriefFacts } from '@/domain/briefs/compose/facts';
+import { openStatuses } from '@/domain/commitments';
 import { isQuiet } from '@/domain/drift';
 import { chunk } from '@/domain/lists';
 import { addLocalDays, startOfLocalDay } from '@/domain/local-time';
@@ -11,16 +11,15 @@ import { meetingsOn } from '@/domain/meetings';
 import type { Commitment } from '@/types/commitment';
 import { undecidedStatuses, type Draft } from '@/types/draft';
 import type { Meeting } from '@/types/meeting';
-import type { RecordOf } from '@/types/records';
 
 import { countQuietContacts, quietContacts } from '../../contacts/lookup';
+import { countOf, firstAndTotal, MOST_ALTERNATIVES } from '../../records/queries';
 import type { UserScope } from '../../records/user-scope';
 import { gatherNews, NO_NEWS } from './news';
 
 /** One more than a section names, since the opening may take one. */
 const FIRST_FEW = FULL_DEPTH.items + 1;
-/** Firestore allows 30 alternatives in a query, and each id is paired with two statuses. */
-const IDS_PER_QUERY = 15;
+const IDS_PER_QUERY = Math.floor(MOST_ALTERNATIVES / openStatuses.length);
 
 interface Days {
   todayStarts: number;
@@ -28,22 +27,7 @@ interface Days {
 }
 
 function onlyOpen(commitments: Query): Query {
-  return commitments.where('status', 'in', ['open', 'chased']);
-}
-
-async function countOf(query: Query): Promise<number> {
-  return (await query.count().get()).data().count;
-}
-
-async function counted<Name extends CollectionName>(
-  user: UserScope,
-  collection: Name,
-  narrow: (query: Query) => Query,
-): Promise<Counted<RecordOf<Name>>> {
-  const first = await user.list(collection, (all) => narrow(all).limit(FIRST_FEW));
-  const total =
-    first.length < FIRST_FEW ? first.length : await countOf(narrow(user.collection(collection)));
-  return { first, total };
+  return commitments.where('status', 'in', openStatuses);
 }
 
 async function merged<Item extends { id: string }>(lists: Promise<Item[]>[]): Promise<Item[]> {
@@ -90,10 +74,10 @@ export async function gatherFacts(
       type === 'morning' ? gatherNews(user, now, told) : NO_NEWS,
       draftsFor(user, days),
       quietContacts(user, FIRST_FEW).then((found) => found.filter((one) => isQuiet(one, now))),
-      counted(user, 'messages', (all) =>
+      firstAndTotal(user, 'messages', FIRST_FEW, (all) =>
         all.where('state', '==', 'waiting').where('receivedAt', '<=', now).orderBy('receivedAt'),
       ),
-      counted(user, 'suggestions', (all) =>
+      firstAndTotal(user, 'suggestions', FIRST_FEW, (all) =>
         all.where('status', '==', 'open').orderBy('createdAt', 'desc'),
       ),
       user.list('accounts'),

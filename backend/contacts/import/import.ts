@@ -7,7 +7,8 @@ import type { UserScope } from '../../records/user-scope';
 import { rhythmFinder, type Rhythm } from '../correspondents';
 import { completedBy, planImport, type ImportPlan, type Person } from './plan';
 
-const CONTACTS_PER_WRITE = 400;
+/** With the longest notes in any script, this many still fit the 10 MiB of one commit. */
+const CONTACTS_PER_WRITE = 250;
 const WRITES_AT_ONCE = 6;
 const PROBLEMS_NAMED = 200;
 
