@@ -2,11 +2,9 @@ import { AppError } from '@/domain/app-error';
 import { addLocalDays, startOfLocalDay } from '@/domain/local-time';
 import type { CalendarLogin } from '@/types/calendar-login';
 
-import { putSecret, readSecret, secretDocument } from '../accounts/secrets';
+import { putSecret, readSecret } from '../accounts/secrets';
 import { accountsOfKind, markFailed, markSynced } from '../accounts/status';
-import { scheduleJob } from '../jobs/store';
 import { derivedId, sign } from '../keys';
-import { MEETINGS_JOB } from '../meetings/jobs';
 import type { UserScope } from '../records/user-scope';
 import { downloadCalendar } from './download';
 import type { Occurrence } from './ics/read';
@@ -20,7 +18,6 @@ function syncedPeriod(user: UserScope): Period {
   return { from: dayStart(-calendarLimits.daysBack), to: dayStart(calendarLimits.daysAhead + 1) };
 }
 
-/** Reads the stored meetings only when the calendar or a contact has changed since the last sync. */
 async function takeIn(
   user: UserScope,
   accountId: string,
@@ -28,28 +25,14 @@ async function takeIn(
   occurrences: Occurrence[],
   period: Period,
 ): Promise<void> {
-  // The digest lives beside the secret, and so goes when the account is reconnected or removed.
-  const secret = secretDocument(user, accountId);
-  const [accounts, newestContact, stored] = await Promise.all([
-    accountsOfKind(user, 'email'),
-    user.collection('contacts').orderBy('changedAt', 'desc').limit(1).select('changedAt').get(),
-    secret.get(),
-  ]);
+  const accounts = await accountsOfKind(user, 'email');
   const ownAddresses = [user.profile.email, username, ...accounts.map(({ address }) => address)];
   const meetings = meetingsFrom(
     occurrences,
     accountId,
     ownAddresses.flatMap((address) => address?.toLowerCase() ?? []),
   );
-  const digest = derivedId(JSON.stringify([meetings, newestContact.docs[0]?.data()]));
-  if (digest !== stored.get('digest')) {
-    const hasChanged = await storeMeetings(user, accountId, meetings, period);
-    if (hasChanged) await scheduleJob(user, MEETINGS_JOB, user.server.now());
-    await user.transact(async (transaction) => {
-      await transaction.require('accounts', accountId);
-      transaction.firestore.update(secret, { digest });
-    });
-  }
+  await storeMeetings(user, accountId, meetings, period);
   await markSynced(user, accountId);
 }
 

@@ -4,17 +4,18 @@ import { HOUR } from '@/constants/time';
 import { chunk, groupBy } from '@/domain/lists';
 import type { SearchedCollection } from '@/domain/search/sources';
 
+import { pack, unpack } from '../packing';
 import type { UserScope } from '../records/user-scope';
 import type { Entry, Listing } from './entries';
-import { pack, unpack } from './packing';
 import { withEntries, type TermRow } from './postings';
 
 const PAGES = 'searchPages';
-const LISTINGS_PER_PAGE = 2_500;
+/** Small, since a result needs one listing of its page. */
+const LISTINGS_PER_PAGE = 250;
 /** Pages grow with the index up to Firestore's limit, so that a query reads few at any size. */
 const TERM_PAGES = 32;
 const PAGE_BYTES = { least: 30_000, most: 900_000 };
-const PAGES_PER_WRITE = 8;
+const PAGES_PER_WRITE = { terms: 8, listings: 100 };
 
 /** An inverted index in pages that never change. Adding to it writes a new one. */
 export interface Archive {
@@ -34,6 +35,10 @@ export const emptyArchive: Archive = {
   firstTerms: [],
   sizes: [],
 };
+
+export function sizeOf({ sizes }: Archive): number {
+  return sizes.reduce((sum, { size }) => sum + size, 0);
+}
 
 /** The pages that hold the terms with any of these beginnings. */
 export async function readTermRows(
@@ -58,8 +63,9 @@ export async function readListings(
   const pageOf = (number: number): number => Math.floor(number / LISTINGS_PER_PAGE);
   const wanted = [...new Set(numbers.map(pageOf))];
   const pages = await readPages<Listing>(user, archive, 'listings', wanted);
+  const byPage = new Map(wanted.map((page, index) => [page, pages[index]]));
   return numbers.flatMap(
-    (number) => pages[wanted.indexOf(pageOf(number))]?.[number % LISTINGS_PER_PAGE] ?? [],
+    (number) => byPage.get(pageOf(number))?.[number % LISTINGS_PER_PAGE] ?? [],
   );
 }
 
@@ -69,9 +75,8 @@ export async function extendArchive(
   before: Archive,
   entries: Entry[],
 ): Promise<Archive> {
-  const count = before.sizes.reduce((sum, { size }) => sum + size, 0);
   const [listings, rows] = await Promise.all([
-    readListings(user, before, [...Array(count).keys()]),
+    readListings(user, before, [...Array(sizeOf(before)).keys()]),
     readTermRows(user, before, ['']),
   ]);
   const index = withEntries({ listings, rows }, entries);
@@ -151,7 +156,7 @@ async function writePages(
   kind: PageKind,
   pages: unknown[],
 ): Promise<void> {
-  for (const batch of chunk([...pages.entries()], PAGES_PER_WRITE)) {
+  for (const batch of chunk([...pages.entries()], PAGES_PER_WRITE[kind])) {
     await user.transact(({ firestore }) => {
       for (const [page, rows] of batch)
         firestore.set(pageDocument(user, archive, kind, page), {

@@ -4,13 +4,13 @@ import { byRank, scoreOf } from '@/domain/search/rank';
 import type { SearchedCollection } from '@/domain/search/sources';
 
 import type { UserScope } from '../records/user-scope';
-import { readListings, readTermRows } from './archive';
+import { readListings, readTermRows, sizeOf } from './archive';
 import type { IndexHead } from './catch-up';
 import { keyOf, type Listing } from './entries';
 import { scoresIn } from './postings';
 
-/** Each result costs one read. */
-const MOST_RESULTS = 40;
+/** Each result costs a read, and at worst another for its listing. */
+const MOST_RESULTS = 35;
 
 type Candidate = Listing & { score: number };
 type IsWanted = (collection: SearchedCollection) => boolean;
@@ -27,11 +27,25 @@ export async function bestCandidates(
     return score > 0 ? { ...listing, score } : [];
   });
   const ranked = [...recent, ...(await fromArchive(user, head, query, isWanted))].sort(byRank);
-  return [...groupBy(ranked, ({ collection }) => collection).values()]
-    .flatMap((candidates) => [...candidates.entries()])
+  return inTurns([...groupBy(ranked, ({ collection }) => collection).values()]);
+}
+
+function inTurns<Item>(lists: Item[][]): Item[] {
+  return lists
+    .flatMap((items) => [...items.slice(0, MOST_RESULTS).entries()])
     .sort(([turn], [otherTurn]) => turn - otherTurn)
     .slice(0, MOST_RESULTS)
-    .map(([, candidate]) => candidate);
+    .map(([, item]) => item);
+}
+
+/** The matches among these numbers, best first. Of equal ones, the lower number is the newer. */
+function bestFirst(scores: Uint8Array, from: number, to: number): number[] {
+  const byScore: number[][] = [];
+  for (let number = from; number < to; number++) {
+    const score = scores[number];
+    if (score) (byScore[score] ??= []).push(number);
+  }
+  return byScore.reduceRight((all, numbers) => all.concat(numbers), []);
 }
 
 async function fromArchive(
@@ -41,30 +55,27 @@ async function fromArchive(
   isWanted: IsWanted,
 ): Promise<Candidate[]> {
   const beginnings = words.flatMap((word) => word.beginnings);
-  const scores = [...scoresIn(await readTermRows(user, archive, beginnings), words)];
-
+  const scores = scoresIn(await readTermRows(user, archive, beginnings), words, sizeOf(archive));
   let end = 0;
-  const best = archive.sizes.flatMap(({ collection, size }) => {
+  let matches = archive.sizes.map(({ collection, size }) => {
     end += size;
-    if (!isWanted(collection)) return [];
-    const mayBeOutdated = recent.filter((entry) => entry.collection === collection).length;
-    // Within a collection the lower number is the newer record.
-    return scores
-      .filter(([number]) => number >= end - size && number < end)
-      .sort(
-        ([number, score], [otherNumber, otherScore]) => otherScore - score || number - otherNumber,
-      )
-      .slice(0, MOST_RESULTS + mayBeOutdated)
-      .map(([number, score]) => ({ number, score }));
+    return isWanted(collection) ? bestFirst(scores, end - size, end) : [];
   });
 
-  const listings = await readListings(
-    user,
-    archive,
-    best.map(({ number }) => number),
-  );
-  const outdated = new Set(recent.map(keyOf));
-  return listings
-    .map((listing, index) => ({ ...listing, score: best[index]?.score ?? 0 }))
-    .filter((listing) => !outdated.has(keyOf(listing)));
+  const changed = new Set(recent.map(keyOf));
+  /** Null for a record that has changed since, whose place goes to the next best. */
+  const listed = new Map<number, Candidate | null>();
+  for (;;) {
+    const best = inTurns(matches);
+    const unread = best.filter((number) => !listed.has(number));
+    if (unread.length === 0) return best.flatMap((number) => listed.get(number) ?? []);
+    const listings = await readListings(user, archive, unread);
+    unread.forEach((number, index) => {
+      const listing = listings[index];
+      const isCurrent = listing && !changed.has(keyOf(listing));
+      listed.set(number, isCurrent ? { ...listing, score: scores[number] ?? 0 } : null);
+    });
+    if (unread.some((number) => !listed.get(number)))
+      matches = matches.map((numbers) => numbers.filter((number) => listed.get(number) !== null));
+  }
 }

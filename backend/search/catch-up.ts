@@ -1,18 +1,16 @@
 import { Timestamp } from 'firebase-admin/firestore';
 
-import { SECOND } from '@/constants/time';
 import { searchedCollections } from '@/domain/search/sources';
 
 import { inTurn } from '../in-turn';
+import { pack, unpack } from '../packing';
+import { SETTLE_MS } from '../records/changes';
 import type { UserScope } from '../records/user-scope';
 import { emptyArchive, extendArchive, type Archive } from './archive';
 import { entriesSince, keyOf, type Entry } from './entries';
-import { pack, unpack } from './packing';
 
-/** An index of another format is built anew. Raise the number when records yield other terms. */
-const FORMAT = `1 ${searchedCollections.join()}`;
-/** A write can commit just after a later-stamped one, so the last moments are read again. */
-export const SETTLE_MS = 2 * SECOND;
+/** An index of another format is built anew. Raise the number when terms or pages change. */
+const FORMAT = `2 ${searchedCollections.join()}`;
 const RECENT_CHARACTERS = 250_000;
 
 /** The one document of the index that changes. */

@@ -49,24 +49,24 @@ export function withEntries(index: InvertedIndex, entries: Entry[]): InvertedInd
   };
 }
 
-/** The score of each record that holds every word, by the record's number. */
-export function scoresIn(rows: TermRow[], words: QueryWord[]): Map<number, number> {
-  let scores: Map<number, number> | undefined;
-  for (const { beginnings, fitIn } of words) {
+/** The score of each of `count` records, by its number. It is 0 unless the record holds every word. */
+export function scoresIn(rows: TermRow[], words: QueryWord[], count: number): Uint8Array {
+  let scores = new Uint8Array(count);
+  for (const [place, { beginnings, fitIn }] of words.entries()) {
     const before = scores;
-    const after = new Map<number, number>();
+    const after = new Uint8Array(count);
     for (const [term, gaps] of rows) {
       const fit = beginnings.some((start) => term.startsWith(start)) ? fitIn(` ${term} `) : 0;
       if (fit === 0) continue;
       forEachPosting(gaps, (number, inTitle) => {
-        const earned = before ? before.get(number) : 0;
-        if (earned === undefined) return;
-        after.set(number, Math.max(after.get(number) ?? 0, earned + wordScore(fit, inTitle)));
+        const earned = before[number] ?? 0;
+        if (earned > 0 || place === 0)
+          after[number] = Math.max(after[number] ?? 0, earned + wordScore(fit, inTitle));
       });
     }
     scores = after;
   }
-  return scores ?? new Map();
+  return scores;
 }
 
 function forEachPosting(gaps: number[], visit: (number: number, inTitle: boolean) => void): void {

@@ -83,6 +83,23 @@ test('past meetings count as contact, also for a contact added later, but not de
   expect(await lastContact('amira')).toBe(Date.parse('2027-03-22T08:00Z'));
 });
 
+test('only the meetings of an address that a contact loses are written again', async () => {
+  const lunch = eventOf('Lunch', 'DTSTART:20270319T110000Z');
+  host.published.body = calendarFile(...weeklySeries, ...lunch);
+  await api.calendar.connect({ login: linkTo(host.link) });
+  const titled = (title) => user.list('meetings', (all) => all.where('title', '==', title));
+  const before = await titled('Lunch');
+
+  await user.update('contacts', 'amira', { emails: [] });
+  await sync();
+  expect((await titled('Weekly')).map((one) => one.attendeeContactIds)).toEqual([[], [], []]);
+  expect(await titled('Lunch')).toEqual(before);
+
+  backend.clock.now = Date.parse('2027-06-01T12:00Z');
+  await sync();
+  expect(await agendaOf(user)).toHaveLength(4);
+});
+
 test('a refusal is explained, and stores nothing', async () => {
   const refusal = (login) => api.calendar.connect({ login }).catch(({ message }) => message);
   expect(await refusal({ ...host.login, password: 'wrong' })).toBe('calendar.errors.login');

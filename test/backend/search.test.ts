@@ -3,7 +3,8 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { Firestore, Query, Transaction } from 'firebase-admin/firestore';
 import { afterEach, expect, test, vi } from 'vitest';
 
-import { catchUp, SETTLE_MS } from '@/backend/search/catch-up';
+import { SETTLE_MS } from '@/backend/records/changes';
+import { catchUp } from '@/backend/search/catch-up';
 import { searchMemory } from '@/backend/search/search';
 import { DAY } from '@/constants/time';
 import { parseQuery } from '@/domain/search/query';

@@ -1,8 +1,8 @@
 import type { ContactNames } from '@/domain/briefs/mentions';
 
+import { pack, unpack } from '../../packing';
 import { readChanges } from '../../records/changes';
 import type { UserScope } from '../../records/user-scope';
-import { pack, unpack } from '../../search/packing';
 
 /** As many as fit one document once compressed. Those changed last are kept. */
 const MOST_NAMES = 20_000;

@@ -1,6 +1,6 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
 
-/** The index is stored as bytes, which Firestore neither parses nor indexes item by item. */
+/** Large values are stored as bytes, which Firestore neither parses nor indexes item by item. */
 export function pack(value: unknown): Buffer {
   return gzipSync(JSON.stringify(value), { level: 3 });
 }
