@@ -1,39 +1,64 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import { DAY } from '@/constants/time';
 import { chunk } from '@/domain/lists';
 
 import type { Server } from '../server';
-import { LEASE_MS, type JobBatch } from './store';
+import { LEASE_MS, SHARDS, type JobBatch } from './store';
 
-const JOBS_PER_LEASE = 400;
-const JOBS_PER_BATCH = 8;
+export const JOBS_PER_LEASE = 400;
+export const JOBS_PER_BATCH = 8;
 
-/** Leases every due job and writes the batches whose trigger runs them. */
+const allShards = [...Array(SHARDS).keys()];
+
+/**
+ * Leases due jobs and writes the batches whose trigger runs them. When more than a page is due, each
+ * shard also gets a batch, so that the rest is leased by many invocations side by side.
+ */
 export async function leaseDueJobs(server: Server): Promise<JobBatch[]> {
-  const now = server.now();
-  const batches: JobBatch[] = [];
-  for (;;) {
-    const leased = await leasePage(server, now);
-    batches.push(...leased);
-    if (leased.length < JOBS_PER_LEASE / JOBS_PER_BATCH) return batches;
-  }
+  const batches = await leasePage(server, allShards, server.now());
+  if (!isFullPage(batches)) return batches;
+  const backlogs = await server.db.runTransaction(async (transaction) =>
+    allShards.map((shard) => addBatch(server, transaction, { jobIds: [], backlogShard: shard })),
+  );
+  return [...batches, ...backlogs];
 }
 
-function leasePage({ db, now }: Server, dueBy: number): Promise<JobBatch[]> {
-  const due = db
+export async function leaseBacklog(server: Server, shard: number): Promise<void> {
+  const dueBy = server.now();
+  while (isFullPage(await leasePage(server, [shard], dueBy)));
+}
+
+function isFullPage(batches: JobBatch[]): boolean {
+  return batches.flatMap(({ jobIds }) => jobIds).length === JOBS_PER_LEASE;
+}
+
+function leasePage(server: Server, shards: number[], dueBy: number): Promise<JobBatch[]> {
+  const due = server.db
     .collection('jobs')
+    .where('shard', 'in', shards)
     .where('dueAt', '<=', dueBy)
     .orderBy('dueAt')
     .limit(JOBS_PER_LEASE)
     .select();
-  return db.runTransaction(async (transaction) => {
+  return server.db.runTransaction(async (transaction) => {
     const { docs } = await transaction.get(due);
     return chunk(docs, JOBS_PER_BATCH).map((jobs) => {
-      const document = db.collection('jobBatches').doc();
-      const batch = { id: document.id, jobIds: jobs.map(({ id }) => id) };
+      const batch = addBatch(server, transaction, { jobIds: jobs.map(({ id }) => id) });
       for (const { ref } of jobs)
-        transaction.update(ref, { dueAt: now() + LEASE_MS, leaseId: batch.id });
-      transaction.create(document, { ...batch, expiresAt: new Date(now() + DAY) });
+        transaction.update(ref, { dueAt: server.now() + LEASE_MS, leaseId: batch.id });
       return batch;
     });
   });
+}
+
+function addBatch(
+  { db, now }: Server,
+  transaction: Transaction,
+  work: Omit<JobBatch, 'id'>,
+): JobBatch {
+  const document = db.collection('jobBatches').doc();
+  const batch = { ...work, id: document.id };
+  transaction.create(document, { ...batch, expiresAt: new Date(now() + DAY) });
+  return batch;
 }

@@ -1,9 +1,9 @@
 import { afterEach, expect, test } from 'vitest';
 
-import { leaseDueJobs } from '@/backend/jobs/lease';
+import { JOBS_PER_LEASE, leaseDueJobs } from '@/backend/jobs/lease';
 import { jobs } from '@/backend/jobs/registry';
 import { runJobBatch } from '@/backend/jobs/run';
-import { jobDocument, LEASE_MS, scheduleJob } from '@/backend/jobs/store';
+import { jobDocument, LEASE_MS, plannedJob, scheduleJob } from '@/backend/jobs/store';
 import { HOUR } from '@/constants/time';
 
 import { createBackend } from '../support/backend';
@@ -67,4 +67,29 @@ test("one user's failing job does not hold up another's", async () => {
   const second = await createUser({ name: 'Second' });
   await runDueJobs();
   expect(done).toEqual([second.user.uid]);
+});
+
+test('a backlog is leased shard by shard, each job once', async () => {
+  const { server, clock } = createBackend();
+  const uids = Array.from({ length: JOBS_PER_LEASE + 100 }, (_, index) => `user${index}`);
+  const planning = server.db.batch();
+  for (const uid of uids)
+    planning.set(jobDocument(server, uid, 'probe'), plannedJob(uid, 'probe', clock.now));
+  await planning.commit();
+
+  const backlogs = (await leaseDueJobs(server)).filter(({ jobIds }) => jobIds.length === 0);
+  for (const batch of backlogs) await runJobBatch(server, batch);
+  const { docs } = await server.db.collection('jobBatches').get();
+  expect(docs.flatMap((batch) => batch.get('jobIds')).sort()).toEqual(
+    uids.map((uid) => `${uid}_probe`).sort(),
+  );
+});
+
+test('a job that is deleted during its run stays deleted', async () => {
+  const { runDueJobs, dueAt } = await withProbe(async (user, plannedAt) => {
+    await jobDocument(user.server, user.uid, 'probe').delete();
+    return plannedAt + HOUR;
+  });
+  await runDueJobs();
+  expect(await dueAt()).toBeUndefined();
 });
