@@ -4,6 +4,7 @@ import type { Job } from '../jobs/job';
 import type { UserScope } from '../records/user-scope';
 import { checkDrift } from './drift';
 import { checkOverdue } from './overdue';
+import { pruneAlerts } from './prune';
 
 export const ALERTS_JOB = 'alerts';
 
@@ -15,5 +16,8 @@ export async function checkAlerts(user: UserScope): Promise<number> {
 
 export const alertJobs: Record<string, Job> = {
   // It never sleeps: devices write contacts and commitments without the server hearing of it.
-  [ALERTS_JOB]: { firstDueAt: (user) => user.server.now() + ALERT_CHECK_GAP_MS, run: checkAlerts },
+  [ALERTS_JOB]: {
+    firstDueAt: (user) => user.server.now() + ALERT_CHECK_GAP_MS,
+    run: (user) => pruneAlerts(user).then(() => checkAlerts(user)),
+  },
 };

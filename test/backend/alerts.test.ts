@@ -92,3 +92,11 @@ test('the quietest contacts are current without waiting for the job', async () =
   expect((await quietContacts(user, 2)).map(({ id }) => id)).toEqual(['b', 'c']);
   expect(await countQuietContacts(user)).toBe(3);
 });
+
+test('an alert goes after 90 days, and does not come back', async () => {
+  const { addContact, alertedAfter } = await setUp();
+  await addContact('jonas', 50);
+  expect(await alertedAfter()).toEqual(['jonas']);
+  expect(await alertedAfter(89 * DAY)).toEqual(['jonas']);
+  expect(await alertedAfter(2 * DAY)).toEqual([]);
+});
