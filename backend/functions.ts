@@ -8,8 +8,6 @@ import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler'
 
 import { createHttpApp } from './http';
 import { leaseDueJobs } from './jobs/lease';
-import { replanJobs } from './jobs/plan';
-import { runJobBatch } from './jobs/run';
 import { RUN_LIMIT_SECONDS, type JobBatch } from './jobs/store';
 import { recordOf } from './records/read';
 import type { Environment, Server } from './server';
@@ -46,12 +44,15 @@ export function createFunctions(
     runJobs: onDocumentCreated(
       { document: 'jobBatches/{id}', concurrency: 1 },
       async ({ data }) => {
+        // Every function starts from this file, and the API must not wait for the jobs' libraries.
+        const { runJobBatch } = await import('./jobs/run');
         if (data) await runJobBatch(server(), data.data() as JobBatch);
       },
     ),
     profileChanged: onDocumentUpdated(
       { document: 'users/{uid}', retry: true },
       async ({ data }) => {
+        const { replanJobs } = await import('./jobs/plan');
         const before = data && recordOf('users', data.before);
         if (before) await replanJobs(server(), before);
       },

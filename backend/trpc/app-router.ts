@@ -1,42 +1,25 @@
-import { accountsRouter } from '../accounts/router';
-import { alertsRouter } from '../alerts/router';
-import { briefsRouter } from '../briefs/router';
-import { calendarRouter } from '../calendar/router';
-import { chatRouter } from '../chat/router';
-import { commitmentsRouter } from '../commitments/router';
-import { contactsRouter } from '../contacts/router';
-import { debriefsRouter } from '../debriefs/router';
-import { draftsRouter } from '../drafts/router';
-import { factsRouter } from '../facts/router';
-import { feedsRouter } from '../feeds/router';
-import { mailboxRouter } from '../mailbox/router';
-import { meetingsRouter } from '../meetings/router';
-import { privacyRouter } from '../privacy/router';
-import { profileRouter } from '../profile/router';
-import { scenariosRouter } from '../scenarios/router';
-import { searchRouter } from '../search/router';
-import { signInRouter } from '../sign-in/router';
+import { lazy } from '@trpc/server';
+
 import { router } from './procedures';
 
+/** A new instance loads only the libraries that its first request needs. */
 export const appRouter = router({
-  accounts: accountsRouter,
-  alerts: alertsRouter,
-  briefs: briefsRouter,
-  calendar: calendarRouter,
-  chat: chatRouter,
-  commitments: commitmentsRouter,
-  contacts: contactsRouter,
-  debriefs: debriefsRouter,
-  drafts: draftsRouter,
-  facts: factsRouter,
-  feeds: feedsRouter,
-  mailbox: mailboxRouter,
-  meetings: meetingsRouter,
-  privacy: privacyRouter,
-  profile: profileRouter,
-  scenarios: scenariosRouter,
-  search: searchRouter,
-  signIn: signInRouter,
+  accounts: lazy(async () => (await import('../accounts/router')).accountsRouter),
+  alerts: lazy(async () => (await import('../alerts/router')).alertsRouter),
+  briefs: lazy(async () => (await import('../briefs/router')).briefsRouter),
+  calendar: lazy(async () => (await import('../calendar/router')).calendarRouter),
+  chat: lazy(async () => (await import('../chat/router')).chatRouter),
+  contacts: lazy(async () => (await import('../contacts/router')).contactsRouter),
+  debriefs: lazy(async () => (await import('../debriefs/router')).debriefsRouter),
+  drafts: lazy(async () => (await import('../drafts/router')).draftsRouter),
+  feeds: lazy(async () => (await import('../feeds/router')).feedsRouter),
+  mailbox: lazy(async () => (await import('../mailbox/router')).mailboxRouter),
+  meetings: lazy(async () => (await import('../meetings/router')).meetingsRouter),
+  privacy: lazy(async () => (await import('../privacy/router')).privacyRouter),
+  profile: lazy(async () => (await import('../profile/router')).profileRouter),
+  scenarios: lazy(async () => (await import('../scenarios/router')).scenariosRouter),
+  search: lazy(async () => (await import('../search/router')).searchRouter),
+  signIn: lazy(async () => (await import('../sign-in/router')).signInRouter),
 });
 
 export type AppRouter = typeof appRouter;
