@@ -12,7 +12,7 @@ export interface Moment {
   zone: Zone;
 }
 
-const MOMENT = /^(\d{4})-?(\d\d)-?(\d\d)(?:T(\d\d):?(\d\d):?(\d\d)?)?(Z)?$/i;
+const MOMENT = /^(\d{4})-?(\d\d)-?(\d\d)(?:T(\d\d):?(\d\d):?(\d\d)?(?:\.\d+)?)?(Z)?$/i;
 
 export function readMoment(text: string, zone: Zone): Moment {
   const [, year, month, day, hour, minute = '00', second = '00', utc] =

@@ -45,13 +45,15 @@ function zoneOfRegion(label: string): Zone | undefined {
 
 /** Outlook's labels: "(UTC+01:00) Amsterdam, Berlin, Bern". */
 function zoneOfLabel(label: string): Zone | undefined {
-  const [, hours, minutes, places = ''] =
-    /(?:UTC|GMT)([+-]\d\d)[:.]?(\d\d)\)?(.*)/.exec(label) ?? [];
+  const [, sign, hours, minutes = '00', places = ''] =
+    /(?:UTC|GMT)([+-])(\d\d?)[:.]?(\d\d)?\)?(.*)/.exec(label) ?? [];
   const cities = places.split(',').map((city) => `/${city.trim().replaceAll(' ', '_')}`);
   const ofCity = Intl.supportedValuesOf('timeZone').find((zone) =>
     cities.some((city) => zone.endsWith(city)),
   );
-  return hours === undefined ? undefined : namedZone(ofCity ?? `${hours}:${minutes}`);
+  return hours === undefined
+    ? undefined
+    : namedZone(ofCity ?? `${sign}${hours.padStart(2, '0')}:${minutes}`);
 }
 
 function definedZone(definition: string | undefined): Zone | undefined {

@@ -2,8 +2,8 @@ import { foldText } from '@/domain/fold-text';
 
 const EMAIL =
   '(?:(?:primary|secondary|work|home|business|personal|private|other|contact|alternate|primare|sekundare|weitere|geschaftliche|autre) )?' +
-  '(?:(?:adresse (?:de |d )?)?(?:e ?mails?|mail|courriel|mel)(?: ?ad+ress(?:e|es|en)?)?|adresse (?:de messagerie|(?:de courrier )?electronique))' +
-  '(?: (?:\\d+|address|adresse|value|valeur|wert|work|home|principale?|secondaire|professionnel(?:le)?|personnel(?:le)?|privat|geschaftlich))*';
+  '(?:(?:adresse (?:de |d )?)?(?:e ?mails?|mail|courriel|mel)(?: ?ad+ress(?:e|es|en)?)?|adresse (?:de messagerie|de courrier|(?:de courrier )?electronique))' +
+  '(?: (?:\\d+|address|adresse|value|valeur|wert|id|work|home|other|personal|business|principale?|secondaire|professionnel(?:le)?|personnel(?:le)?|privat|geschaftlich))*';
 
 /** Headers of Google, Outlook, Apple, LinkedIn and Thunderbird in English, French and German. */
 const HEADERS = {
@@ -11,10 +11,10 @@ const HEADERS = {
     'full ?name|display ?name|contact name|nom complet|nom a afficher|nom affiche|nom d affichage|nom du contact|anzeigename|angezeigter name|vollstandiger name',
   /** The whole name, or the family name where a given name stands beside it. */
   name: 'name|nom',
-  given: 'first ?name|given ?name|forename|prenom|vorname',
+  given: 'first(?: ?name)?|given ?name|forename|prenom|vorname',
   middle:
-    'middle ?name|additional name|deuxieme prenom|autres prenoms|weitere vornamen|zweiter vorname',
-  family: 'last ?name|family ?name|surname|nom de famille|nachname|familienname',
+    'middle(?: ?name)?|additional name|deuxieme prenom|autres prenoms|weitere vornamen|zweiter vorname',
+  family: 'last(?: ?name)?|family ?name|surname|nom de famille|nachname|familienname',
   nickname: 'nickname|surnom|pseudo|spitzname',
   company:
     'company(?: ?name)?|organi[sz]ation(?: 1)?(?: name)?|societe|entreprise|nom de l (?:entreprise|organisation)|firma|firmenname|unternehmen',

@@ -21,6 +21,10 @@ describe('CSV', () => {
         '"Titre";"Prénom";"Nom";"Société ";"Adresse de messagerie";"Type de messagerie";"Nom complet de l\'adresse de messagerie"\n"Mme";"Élodie";"Müller";"Helvane";"e@example.org";"SMTP";"Élodie"',
       'Outlook in German':
         'Anrede,Vorname,Weitere Vornamen,Nachname,Firma,E-Mail-Adresse,E-Mail-Typ,E-Mail: Angezeigter Name,E-Mail 2: Adresse\nFrau,Élodie,,Müller,Helvane,,SMTP,Élodie,e@example.org',
+      'newer Outlook in French':
+        'Prénom,Nom,Société,Adresse de courrier,Type de courrier\nÉlodie,Müller,Helvane,e@example.org,SMTP',
+      'short headers':
+        'First,Middle,Last,Email (Other),Company\nÉlodie,,Müller,e@example.org,Helvane',
       LinkedIn:
         'Notes:\n"When exporting your data, some addresses may be missing."\n\nFirst Name,Last Name,URL,Email Address,Company,Position,Connected On\nÉlodie,Müller,https://example.org/in/e,e@example.org,Helvane,CFO,04 Mar 2024',
       Thunderbird:

@@ -14,10 +14,16 @@ interface Download {
 
 const FEED_TYPE = /(rss|atom|rdf)\+xml|feed\+json/i;
 const FEED_PATH = /[/.](feed|rss|atom)(\.xml|\/)?$/i;
+const BLANKS = Buffer.from(' \t\r\n');
 const PAGE_CHARACTERS = 300_000;
 
 function textOf({ body, headers }: Download): string {
-  return decodeText(body, /charset="?([\w-]+)/i.exec(headers?.['content-type'] ?? '')?.[1]);
+  // Templates leave blank lines above the XML declaration, which counts only at the start.
+  const start = body.findIndex((byte) => !BLANKS.includes(byte));
+  return decodeText(
+    body.subarray(start),
+    /charset="?([\w-]+)/i.exec(headers?.['content-type'] ?? '')?.[1],
+  );
 }
 
 /** Reads RSS, Atom, RDF or JSON Feed. Null for anything else. */

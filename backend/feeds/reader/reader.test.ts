@@ -65,3 +65,8 @@ test("an article's own <meta> tag does not change the feed's encoding", () => {
   const item = `<item><title>Café</title><description><![CDATA[${'Text. '.repeat(9)}<meta charset="latin1">]]></description></item>`;
   expect(entriesOf(item)).toMatchObject([{ title: 'Café' }]);
 });
+
+test('a declared encoding holds below blank lines', () => {
+  const xml = '\r\n\n<?xml version="1.0" encoding="ISO-8859-1"?><feed><title>Café</title></feed>';
+  expect(readFeed({ body: Buffer.from(xml, 'latin1') }).title).toBe('Café');
+});
