@@ -4,6 +4,7 @@ import { addLocalDays, instantAt, startOfLocalDay } from '@/domain/local-time';
 import type { Meeting } from '@/types/meeting';
 
 import type { Job } from '../jobs/job';
+import { checkChanges } from '../records/changes';
 import type { UserScope } from '../records/user-scope';
 import { countPastMeetings } from './count-as-contact';
 import { refreshCueCard } from './cue-card';
@@ -12,6 +13,8 @@ export const MEETINGS_JOB = 'prepareMeetings';
 
 const MOST_CARDS_AHEAD = 30;
 const CARDS_KEPT_FOR = 7 * DAY;
+/** Looking for what is new costs dozens of reads a card, so it waits until the meeting is near. */
+const NEAR = HOUR;
 /** The job cannot sleep: a meeting added by hand is written by the app, which does not wake it. */
 const IDLE_FOR = 3 * HOUR;
 
@@ -22,6 +25,17 @@ async function makeCards(user: UserScope, meetings: Set<Meeting>): Promise<void>
     });
     // Waiting for every card's time-out would outlast the job's lease.
     if (card?.error === 'errors.model.timeout') return;
+  }
+}
+
+/** Makes those cards again that cite a promise or a fact which has changed. */
+async function correctCards(user: UserScope, meetings: Meeting[]): Promise<void> {
+  const citing = (ids: Set<string>): Meeting[] =>
+    meetings.filter(({ cueCard }) => cueCard?.lines.some(({ source }) => ids.has(source.id)));
+  for (const collection of ['commitments', 'facts'] as const) {
+    await checkChanges(user, collection, `cited-${collection}`, (_changed, ids) =>
+      makeCards(user, new Set(citing(ids))),
+    );
   }
 }
 
@@ -53,7 +67,12 @@ export async function prepareMeetings(user: UserScope): Promise<number> {
     dropOldCards(user),
   ]);
   const unfinished = todays.filter(({ endAt }) => endAt > now);
-  await makeCards(user, new Set([...todays.filter(({ cueCard }) => !cueCard), ...unfinished]));
+  const near = unfinished.filter(({ startAt, cueCard }) => startAt <= now + NEAR || cueCard?.error);
+  await makeCards(user, new Set([...todays.filter(({ cueCard }) => !cueCard), ...near]));
+  await correctCards(
+    user,
+    unfinished.filter((meeting) => !near.includes(meeting)),
+  );
 
   const latest = Math.min(now + IDLE_FOR, midnight, ...unfinished.map(({ endAt }) => endAt));
   if (unfinished.length === 0) return latest;

@@ -40,12 +40,12 @@ export async function checkChanges<Name extends CollectionName>(
   user: UserScope,
   collection: Name,
   cursorName: string,
-  check: (changed: RecordOf<Name>[]) => unknown,
+  check: (changed: RecordOf<Name>[], changedOrRemovedIds: Set<string>) => unknown,
 ): Promise<void> {
   const stored = user.privateCollection('cursors').doc(cursorName);
   const before = ((await stored.get()).get('cursor') as number | undefined) ?? 0;
   const cursor = await readChanges(user.collection(collection), before, (changed) =>
-    check(recordsOf(collection, changed)),
+    check(recordsOf(collection, changed), new Set(changed.map(({ id }) => id))),
   );
   if (cursor !== null)
     await user.transact(({ firestore }) => void firestore.set(stored, { cursor }));

@@ -76,6 +76,12 @@ test("today's card is made ahead, cached, and made again when a record changes",
     JSON.stringify([await user.get('meetings', 'today'), model.requests[1].messages]),
   ).not.toMatch(/deck|sails/);
 
+  const promise = { direction: 'owe', contactId: 'amira', createdAt: now } as const;
+  await user.put('commitments', 'tender', { ...promise, text: 'Send the tender' });
+  backend.clock.now += 4 * HOUR;
+  await backend.runJob(user, 'prepareMeetings');
+  expect(sourcesOf((await user.get('meetings', 'today')).cueCard)).toContain('commitments tender');
+
   backend.clock.now += 8 * DAY;
   await backend.runJob(user, 'prepareMeetings');
   expect((await user.get('meetings', 'today')).cueCard).toBeNull();
