@@ -1,25 +1,18 @@
-import { test as base, expect, type Page } from '@playwright/test';
+import { test as base, expect } from '@playwright/test';
 
 import type { UserScope } from '@/backend/records/user-scope';
 import { emulatedServer } from '@/dev/backend/emulated-server';
 import { loopbackSettings } from '@/dev/settings';
 import type { NewRecord } from '@/types/records';
 
-import { createAccount, PASSWORD } from '../support/accounts';
+import { createAccount } from '../support/accounts';
 import { stackPorts } from '../support/ports';
+import { signIn } from '../support/sign-in';
 
-export { expect, stackPorts };
+export { expect, signIn, stackPorts };
 
 /** The running stack's database, for setting records up and checking what was stored. */
 export const server = emulatedServer(stackPorts, loopbackSettings(stackPorts));
-
-export async function signIn(page: Page, email: string, password = PASSWORD) {
-  await page.goto('/sign-in');
-  await page.getByRole('textbox', { name: 'Email' }).fill(email);
-  await page.getByRole('textbox', { name: 'Password' }).fill(password);
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
-  await expect(page.getByRole('tab', { name: 'Atlas' })).toBeVisible();
-}
 
 /** What the deployment's SMTP server was given for an address, oldest first. */
 export async function caughtMail(recipient: string) {

@@ -1,0 +1,11 @@
+import type { Page } from '@playwright/test';
+
+import { PASSWORD } from './accounts';
+
+export async function signIn(page: Page, email: string, password = PASSWORD) {
+  await page.goto('/sign-in');
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await page.getByRole('textbox', { name: 'Password' }).fill(password);
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await page.getByRole('tab', { name: 'Atlas' }).waitFor();
+}
