@@ -1,4 +1,6 @@
-import { chunkByLength } from '@/domain/lists';
+import { chunk, chunkByLength } from '@/domain/lists';
+import { packHistory, unpackHistory, type PackedNote } from '@/domain/notes/pack-history';
+import type { Note } from '@/types/note';
 import type { AnyRecord } from '@/types/records';
 
 import type { Disk } from './disk';
@@ -6,6 +8,8 @@ import type { Cursor } from './remote';
 
 /** Under 1 MB even at three bytes a character. */
 const PAGE_CHARACTERS = 200_000;
+/** Parsing this many takes less than a frame, and the screen can draw before the next. */
+const PAGES_PER_READ = 8;
 
 export const COPY_FOLDER = 'copy';
 
@@ -33,10 +37,8 @@ export class DeviceCopy {
   async load(): Promise<{ records: AnyRecord[]; syncPoint: SyncPoint } | null> {
     const [contents] = await this.disk.read<Contents>([this.row('contents')]);
     if (!Number.isInteger(contents?.pages) || !contents?.cursor) return null;
-    const pages = await this.disk.read<AnyRecord[]>(
-      Array.from({ length: contents.pages }, (_, index) => this.row(index)),
-    );
-    if (!pages.every(isPage)) return null;
+    const pages = await this.readPages(contents.pages).catch(() => null);
+    if (!pages) return null;
     this.pages = pages;
     return {
       records: pages.flat(),
@@ -48,7 +50,7 @@ export class DeviceCopy {
     const before = this.pages;
     this.pages = repack(before, records);
     const changed = this.pages.flatMap((page, index) =>
-      page === before[index] ? [] : [[this.row(index), page] as const],
+      page === before[index] ? [] : [[this.row(index), this.packed(page)] as const],
     );
     const contents: Contents = { ...syncPoint, pages: this.pages.length };
     try {
@@ -63,6 +65,23 @@ export class DeviceCopy {
   /** Makes the next save write every page. */
   forget(): void {
     this.pages = [];
+  }
+
+  private async readPages(count: number): Promise<AnyRecord[][]> {
+    const pages: AnyRecord[][] = [];
+    const names = Array.from({ length: count }, (_, index) => this.row(index));
+    for (const some of chunk(names, PAGES_PER_READ))
+      for (const row of await this.disk.read(some)) pages.push(this.unpacked(row));
+    return pages;
+  }
+
+  private packed(page: AnyRecord[]): AnyRecord[] {
+    return this.collection === 'notes' ? (page as Note[]).map(packHistory) : page;
+  }
+
+  private unpacked(row: unknown): AnyRecord[] {
+    if (!isPage(row)) throw new Error('A page of the copy is damaged');
+    return this.collection === 'notes' ? (row as PackedNote[]).map(unpackHistory) : row;
   }
 
   private row(name: string | number): string {

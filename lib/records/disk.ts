@@ -4,10 +4,11 @@ const NAMESPACE = 'dayward/';
 /** Raise it only with a migration: the queue must open in every later release. */
 const FORMAT_VERSION = 1;
 
-/** One user's JSON rows on the device. Operations run in the order in which they were asked for. */
+/** One user's JSON rows on the device. Reads run side by side; all else keeps the order of asking. */
 export class Disk {
   private readonly prefix: string;
   private last: Promise<unknown> = Promise.resolve();
+  private lastChange = this.last;
   private closed = false;
 
   constructor(
@@ -19,7 +20,7 @@ export class Disk {
 
   /** A missing or damaged row gives undefined. */
   read<Value>(names: readonly string[]): Promise<(Value | undefined)[]> {
-    return this.inOrder(async () => {
+    return this.afterChanges(async () => {
       if (names.length === 0) return [];
       const rows = new Map(
         await this.storage.multiGet(names.map((name) => this.prefix + name)).catch(() => []),
@@ -29,7 +30,7 @@ export class Disk {
   }
 
   names(folder: string): Promise<string[]> {
-    return this.inOrder(async () => {
+    return this.afterChanges(async () => {
       const keys = await this.storage.getAllKeys();
       return keys
         .filter((key) => key.startsWith(`${this.prefix}${folder}/`))
@@ -63,7 +64,13 @@ export class Disk {
 
   private inOrder<Result>(operation: () => Result | Promise<Result>): Promise<Result> {
     const result = this.last.then(operation);
-    this.last = result.catch(() => undefined);
+    this.last = this.lastChange = result.catch(() => undefined);
+    return result;
+  }
+
+  private afterChanges<Result>(read: () => Promise<Result>): Promise<Result> {
+    const result = this.lastChange.then(read);
+    this.last = Promise.allSettled([this.last, result]).then(() => undefined);
     return result;
   }
 }

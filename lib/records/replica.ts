@@ -86,10 +86,13 @@ export class Replica {
   /** Takes changes in, except those older than what it holds. Resolves once they are on disk. */
   apply(changes: Change[]): Promise<void> {
     for (const { id, changedAt, record } of changes) {
-      const heldAt = this.records.get(id)?.changedAt ?? this.deletedAt.get(id) ?? 0;
+      const held = this.records.get(id);
+      const heldAt = held?.changedAt ?? this.deletedAt.get(id) ?? 0;
       if (changedAt !== null && changedAt < heldAt) continue;
       if (record) {
-        this.records.set(id, record);
+        // A version that is heard again keeps its object, so that nothing is drawn again.
+        const isHeld = changedAt === heldAt && JSON.stringify(record) === JSON.stringify(held);
+        if (!isHeld) this.records.set(id, record);
       } else {
         this.records.delete(id);
         this.deletedAt.set(id, changedAt ?? heldAt);
