@@ -27,7 +27,9 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
 
   return (
     <>
-      <View style={[styles.fill, isLocked && styles.hidden]}>{children}</View>
+      <View aria-hidden={isLocked} style={[styles.fill, isLocked && styles.hidden]}>
+        {children}
+      </View>
       {isCovered && (
         <AboveEverything>
           <SafeAreaProvider style={styles.fill}>
@@ -56,5 +58,6 @@ function AboveEverything({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1, backgroundColor: colors.ground },
-  hidden: { display: 'none' },
+  // It keeps its layout: a list whose rows measure nothing would draw them all.
+  hidden: { opacity: 0, pointerEvents: 'none', visibility: 'hidden' },
 });

@@ -25,6 +25,12 @@
         overflow: hidden;
         background: #000;
       }
+      /* As on a phone, a covered screen keeps its layout. Without one, its list would draw every row. */
+      [aria-hidden='true'][style*='display: none'],
+      [style*='z-index: -1'] > [aria-hidden='true'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       #dev-page {
         position: fixed;
         top: 0;
