@@ -12,6 +12,8 @@ interface ListProps<Item> extends FlashListProps<Item> {
 }
 
 const NEW_ROWS_SHOW = { disabled: true };
+/** How far beyond the view rows are drawn ahead, in points. */
+const DRAW_DISTANCE = 200;
 
 function Gap(): ReactElement {
   return <View style={styles.gap} />;
@@ -23,6 +25,7 @@ export function List<Item>({ inTabs, ...rest }: ListProps<Item>): ReactElement {
   return (
     <FlashList
       ItemSeparatorComponent={Gap}
+      drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={NEW_ROWS_SHOW}
       contentContainerStyle={{

@@ -1,5 +1,6 @@
 import type { Commitment } from '@/types/commitment';
 
+import { groupBy } from './lists';
 import { addLocalDays, localDateOf, startOfLocalDay } from './local-time';
 
 /** Still to be kept, whether or not it was chased. */
@@ -28,24 +29,39 @@ export function startOfDayAhead(days: number, now: number, zone: string): number
 export const commitmentGroups = ['overdue', 'thisWeek', 'later', 'snoozed', 'closed'] as const;
 export type CommitmentGroup = (typeof commitmentGroups)[number];
 
-/** "This week" is today and the six days after it. Open groups have the soonest due first. */
+/** Tells a commitment's group. "This week" is today and the six days after it. */
+export function commitmentGrouper(now: number, zone: string): (one: Commitment) => CommitmentGroup {
+  const weekEnd = startOfDayAhead(7, now, zone);
+  return (one) => {
+    if (!isOpen(one)) return 'closed';
+    if (isSnoozed(one, now)) return 'snoozed';
+    if (isOverdue(one, now)) return 'overdue';
+    return due(one) < weekEnd ? 'thisWeek' : 'later';
+  };
+}
+
+/** Open groups have the soonest due first, and the closed one the latest. */
 export function groupCommitments(
   commitments: readonly Commitment[],
   now: number,
   zone: string,
 ): Record<CommitmentGroup, Commitment[]> {
-  const weekEnd = startOfDayAhead(7, now, zone);
-  const due = ({ dueAt }: Commitment): number => dueAt ?? Number.MAX_SAFE_INTEGER;
-  const closedAt = ({ doneAt, changedAt }: Commitment): number => doneAt ?? changedAt;
-  const open = commitments
-    .filter(isOpen)
-    .sort((a, b) => due(a) - due(b) || b.createdAt - a.createdAt);
-  const awake = open.filter((one) => !isSnoozed(one, now));
+  const groups = groupBy(commitments, commitmentGrouper(now, zone));
+  const soonestFirst = (group: CommitmentGroup): Commitment[] =>
+    groups.get(group)?.sort((a, b) => due(a) - due(b) || b.createdAt - a.createdAt) ?? [];
   return {
-    overdue: awake.filter((one) => isOverdue(one, now)),
-    thisWeek: awake.filter((one) => due(one) >= now && due(one) < weekEnd),
-    later: awake.filter((one) => due(one) >= weekEnd),
-    snoozed: open.filter((one) => isSnoozed(one, now)),
-    closed: commitments.filter((one) => !isOpen(one)).sort((a, b) => closedAt(b) - closedAt(a)),
+    overdue: soonestFirst('overdue'),
+    thisWeek: soonestFirst('thisWeek'),
+    later: soonestFirst('later'),
+    snoozed: soonestFirst('snoozed'),
+    closed: groups.get('closed')?.sort((a, b) => closedAt(b) - closedAt(a)) ?? [],
   };
+}
+
+function due({ dueAt }: Commitment): number {
+  return dueAt ?? Number.MAX_SAFE_INTEGER;
+}
+
+function closedAt({ doneAt, changedAt }: Commitment): number {
+  return doneAt ?? changedAt;
 }

@@ -1,5 +1,5 @@
 import createContextHook from '@nkzw/create-context-hook';
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { MINUTE } from '@/constants/time';
@@ -8,7 +8,8 @@ import { MINUTE } from '@/constants/time';
 export const [ClockProvider, useNow] = createContextHook((): number => {
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
-    const tick = (): void => setNow(Date.now());
+    // Every row that shows a time is drawn again, which must not hold up a tap.
+    const tick = (): void => startTransition(() => setNow(Date.now()));
     const timer = setTimeout(tick, MINUTE - (now % MINUTE));
     const foreground = AppState.addEventListener('change', tick);
     return () => {

@@ -6,7 +6,7 @@ import { useShallow } from 'zustand/react/shallow';
 import type { CollectionName } from '@/constants/collections';
 import { recordKey } from '@/lib/records/edit-queue';
 import type { Records } from '@/lib/records/records';
-import type { Table } from '@/lib/records/state';
+import type { RecordsState, Table } from '@/lib/records/state';
 import type { RecordOf } from '@/types/records';
 
 import { useAccount, useOnline } from './use-runtime';
@@ -16,31 +16,48 @@ export function useRecordLayer(): Records {
   return useAccount().records;
 }
 
-/** Redraws only when what `select` returns changes, compared shallowly. */
-export function useTable<Name extends CollectionName, Value>(
+function useSelection<Name extends CollectionName, Value>(
   collection: Name,
   select: (table: Table<RecordOf<Name>>) => Value,
 ): Value {
   const records = useRecordLayer();
   useEffect(() => void records.load(collection), [records, collection]);
-  return useStore(
-    records.store,
-    useShallow(({ tables }) => select(tables[collection])),
-  );
+  return useStore(records.store, oncePerTable(collection, select));
+}
+
+/** A change to one collection leaves the selectors of all others alone. */
+function oncePerTable<Name extends CollectionName, Value>(
+  collection: Name,
+  select: (table: Table<RecordOf<Name>>) => Value,
+): (state: RecordsState) => Value {
+  let last: { table: unknown; value: Value } | undefined;
+  return ({ tables }) => {
+    const table = tables[collection];
+    if (!last || last.table !== table) last = { table, value: select(table) };
+    return last.value;
+  };
+}
+
+/** Redraws only when what `select` returns changes, compared shallowly. */
+export function useTable<Name extends CollectionName, Value>(
+  collection: Name,
+  select: (table: Table<RecordOf<Name>>) => Value,
+): Value {
+  return useSelection(collection, useShallow(select));
 }
 
 /** Every record that the device holds of a collection, in no particular order. */
 export function useRecords<Name extends CollectionName>(
   collection: Name,
 ): readonly RecordOf<Name>[] {
-  return useTable(collection, ({ all }) => all);
+  return useSelection(collection, ({ all }) => all);
 }
 
 export function useRecord<Name extends CollectionName>(
   collection: Name,
   id: string | null | undefined,
 ): RecordOf<Name> | undefined {
-  return useTable(collection, ({ byId }) => (id ? byId.get(id) : undefined));
+  return useSelection(collection, ({ byId }) => (id ? byId.get(id) : undefined));
 }
 
 /** False while an empty list may only mean that its records have not arrived. */

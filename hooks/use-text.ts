@@ -1,3 +1,4 @@
+import createContextHook from '@nkzw/create-context-hook';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,9 +6,8 @@ import { explainFailure } from '@/lib/api';
 import { showToast } from '@/lib/toast';
 import type { Translate } from '@/locales';
 
-export function useText(): Translate {
-  return useTranslation().t;
-}
+/** One `useTranslation` serves the whole app, since each copies the i18next instance as it mounts. */
+export const [TextProvider, useText] = createContextHook((): Translate => useTranslation().t);
 
 /** Words any failure for the user. */
 export function useErrorText(): (error: unknown) => string {

@@ -6,11 +6,12 @@ import { wipeDisk } from './records/disk';
 import { Records } from './records/records';
 import type { Services } from './services';
 import type { Cloud, Identity } from './services/cloud';
+import { whenIdle } from './when-idle';
 
 /** Names whose copy is on the device, so that it opens without waiting for Firebase. */
 const OWNER_KEY = 'dayward/owner';
-/** Long enough for the first screen to be drawn before Firebase is loaded. */
-const FIRST_PAINT_MS = 400;
+/** What Atlas shows. With it at hand, the first screen is drawn once, and whole. */
+const FIRST_SCREEN = ['briefs', 'feeds', 'signals', 'alerts'] as const;
 
 /** What the device holds for the signed-in user. */
 export interface OpenAccount {
@@ -46,7 +47,8 @@ export class Session {
     private readonly connection: Connection,
   ) {
     this.lastChange = this.restore().catch(() => this.store.setState({ isKnown: true }));
-    void this.lastChange.then(() => setTimeout(() => this.sync(), FIRST_PAINT_MS));
+    // The first screen is drawn before Firebase is loaded.
+    void this.lastChange.then(() => whenIdle(() => this.sync()));
     connection.subscribe(() => this.sync());
   }
 
@@ -124,6 +126,7 @@ export class Session {
 
   private async open(uid: string): Promise<OpenAccount> {
     const records = await Records.open(uid, this.services.storage);
+    await records.load(...FIRST_SCREEN);
     return { records, media: new Media(records.disk, this.services.media) };
   }
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
@@ -25,13 +25,25 @@ export function FeedChips({ feeds, chosenId, onChoose }: FeedChipsProps): ReactE
       contentContainerStyle={styles.chips}
     >
       {[{ id: null, title: t('atlas.allFeeds') }, ...feeds].map(({ id, title }) => (
-        <View key={id} style={styles.chip}>
-          <Chip label={title} selected={id === chosenId} onPress={() => onChoose(id)} />
-        </View>
+        <FeedChip key={id} id={id} title={title} isChosen={id === chosenId} onChoose={onChoose} />
       ))}
     </ScrollView>
   );
 }
+
+interface FeedChipProps extends Pick<FeedChipsProps, 'onChoose'> {
+  id: string | null;
+  title: string;
+  isChosen: boolean;
+}
+
+const FeedChip = memo(function FeedChip({ id, title, isChosen, onChoose }: FeedChipProps) {
+  return (
+    <View style={styles.chip}>
+      <Chip label={title} selected={isChosen} onPress={() => onChoose(id)} />
+    </View>
+  );
+});
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },

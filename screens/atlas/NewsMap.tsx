@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 
 import { colors, space } from '@/constants/theme';
@@ -46,10 +46,10 @@ export function NewsMap(): ReactElement {
       setFrame({ width, height });
   }
 
-  function choose(id: string | null): void {
+  const choose = useCallback((id: string | null) => {
     setWantedId(id);
     setFocus(null);
-  }
+  }, []);
 
   return (
     <>
@@ -72,6 +72,7 @@ export function NewsMap(): ReactElement {
             focus={focus}
             onFocus={setFocus}
             restingHeight={restingHeight}
+            raisedHeight={frame?.height ?? restingHeight}
           />
         )}
         <LinearGradient

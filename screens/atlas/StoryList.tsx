@@ -20,14 +20,10 @@ interface StoryListProps {
   focus: Focus | null;
   onFocus: (focus: Focus | null) => void;
   restingHeight: number;
+  raisedHeight: number;
 }
 
-export function StoryList({
-  content,
-  focus,
-  onFocus,
-  restingHeight,
-}: StoryListProps): ReactElement {
+export function StoryList({ content, focus, onFocus, ...heights }: StoryListProps): ReactElement {
   const t = useText();
   const nameOf = useFocusName();
   const isReady = useIsReady('signals');
@@ -50,7 +46,7 @@ export function StoryList({
       <StorySheet
         title={nameOf(shown)}
         stories={stories}
-        restingHeight={restingHeight}
+        {...heights}
         empty={isReady ? nothing : <Spinner />}
       >
         {shown.kind !== usualFocus(content).kind && (

@@ -20,6 +20,7 @@ interface StorySheetProps {
   title: string;
   stories: Story[];
   restingHeight: number;
+  raisedHeight: number;
   empty: ReactElement;
   /** Buttons beside the title. */
   children: ReactNode;
@@ -35,7 +36,7 @@ function drawRow({ item }: { item: Story }): ReactElement {
 
 /** The list under the map. It slides down to free the map, and up to cover it. */
 export function StorySheet(props: StorySheetProps): ReactElement {
-  const { title, stories, restingHeight, empty, children } = props;
+  const { title, stories, restingHeight, raisedHeight, empty, children } = props;
   const t = useText();
   const sheet = useRef<BottomSheet>(null);
   const list = useRef<FlashListRef<Story>>(null);
@@ -74,16 +75,19 @@ export function StorySheet(props: StorySheetProps): ReactElement {
         </Touchable>
         {children}
       </Row>
-      <List
-        inTabs
-        ref={list}
-        data={stories}
-        keyExtractor={({ id }) => id}
-        renderItem={drawRow}
-        ItemSeparatorComponent={Divider}
-        ListEmptyComponent={empty}
-        renderScrollComponent={scrollable}
-      />
+      {/* Until the sheet has measured itself it has no height, and the list would draw every row. */}
+      <View style={[styles.list, { maxHeight: raisedHeight }]}>
+        <List
+          inTabs
+          ref={list}
+          data={stories}
+          keyExtractor={({ id }) => id}
+          renderItem={drawRow}
+          ItemSeparatorComponent={Divider}
+          ListEmptyComponent={empty}
+          renderScrollComponent={scrollable}
+        />
+      </View>
     </BottomSheet>
   );
 }
@@ -108,5 +112,6 @@ const styles = StyleSheet.create({
     opacity: 0.5,
   },
   header: { marginTop: space.sm, marginBottom: -6, paddingLeft: space.md, paddingRight: space.xs },
+  list: { flex: 1 },
   title: { flex: 1, justifyContent: 'center' },
 });

@@ -7,8 +7,9 @@ import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { SegmentedTabs } from '@/components/SegmentedTabs';
 import { space } from '@/constants/theme';
-import { groupCommitments } from '@/domain/commitments';
+import { commitmentGrouper } from '@/domain/commitments';
 import { isUndecided } from '@/domain/drafts/approval';
+import { groupBy } from '@/domain/lists';
 import { useNow } from '@/hooks/use-now';
 import { useProfile } from '@/hooks/use-profile';
 import { useRecord, useRecords, useTable } from '@/hooks/use-records';
@@ -33,10 +34,11 @@ function useSummary(): string {
   const { timezone } = useProfile();
   const commitments = useRecords('commitments');
   return useMemo(() => {
-    const groups = groupCommitments(commitments, now, timezone);
-    const parts = (['overdue', 'thisWeek'] as const)
-      .filter((group) => groups[group].length > 0)
-      .map((group) => t(`keeper.summary.${group}`, { number: groups[group].length }));
+    const groups = groupBy(commitments, commitmentGrouper(now, timezone));
+    const parts = (['overdue', 'thisWeek'] as const).flatMap((group) => {
+      const number = groups.get(group)?.length;
+      return number ? t(`keeper.summary.${group}`, { number }) : [];
+    });
     return parts.join(' · ') || t('keeper.summary.clear');
   }, [commitments, now, t, timezone]);
 }

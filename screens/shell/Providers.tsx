@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 import { colors } from '@/constants/theme';
 import { ClockProvider } from '@/hooks/use-now';
 import { RuntimeContext } from '@/hooks/use-runtime';
+import { TextProvider } from '@/hooks/use-text';
 import type { Runtime } from '@/lib/runtime';
 
 import { LockGate } from '../lock/LockGate';
@@ -25,11 +26,13 @@ export function Providers({
     <RuntimeContext value={runtime}>
       <I18nextProvider i18n={runtime.texts}>
         <QueryClientProvider client={runtime.queries}>
-          <ClockProvider>
-            <GestureHandlerRootView style={styles.ground}>
-              {isSessionKnown && <LockGate>{children}</LockGate>}
-            </GestureHandlerRootView>
-          </ClockProvider>
+          <TextProvider>
+            <ClockProvider>
+              <GestureHandlerRootView style={styles.ground}>
+                {isSessionKnown && <LockGate>{children}</LockGate>}
+              </GestureHandlerRootView>
+            </ClockProvider>
+          </TextProvider>
         </QueryClientProvider>
       </I18nextProvider>
     </RuntimeContext>

@@ -45,6 +45,9 @@ export const test = base.extend<Fixtures>({
   page: async ({ page }, provide) => {
     const uncaught: string[] = [];
     page.on('pageerror', (error) => uncaught.push(error.stack ?? error.message));
+    // Covered screens and the other tabs are in the page too, and a user does not see their text.
+    const anyByText = page.getByText.bind(page);
+    page.getByText = (text, options) => anyByText(text, options).filter({ visible: true });
     await provide(page);
     expect(uncaught).toEqual([]);
   },
