@@ -11,6 +11,8 @@ export interface Formatter {
   shortDate: (at: number, now: number) => string;
   /** Thursday 7 January */
   longDate: (at: number) => string;
+  /** Thursday 7 Jan, with the year as in `shortDate` */
+  weekdayDate: (at: number, now: number) => string;
   /** Thursday */
   weekday: (at: number) => string;
   /** Yesterday, Today, Tomorrow, a weekday in the coming week, or else a short date */
@@ -54,6 +56,8 @@ function createFormatter(locale: Locale, zone: string): Formatter {
     time: (at) => localTimeOf(at, zone),
     shortDate,
     longDate: (at) => date(at, { weekday: 'long', day: 'numeric', month: 'long' }),
+    weekdayDate: (at, now) =>
+      t('common.weekdayDate', { weekday: weekday(at), date: shortDate(at, now) }),
     weekday,
     day(at, now) {
       const days = localDaysBetween(now, at, zone);

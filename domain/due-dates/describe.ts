@@ -8,5 +8,5 @@ export function withDueTime(day: string, dueAt: number, format: Formatter): stri
 
 /** Friday 15 Jan, with the year and the time where they matter. */
 export function describeDueDate(dueAt: number, now: number, format: Formatter): string {
-  return withDueTime(`${format.weekday(dueAt)} ${format.shortDate(dueAt, now)}`, dueAt, format);
+  return withDueTime(format.weekdayDate(dueAt, now), dueAt, format);
 }

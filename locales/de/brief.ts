@@ -51,6 +51,7 @@ export const brief: typeof english = {
     position: 'Position im Briefing',
     ask: 'Dazu nachfragen',
     mini: 'Aktuelle Wiedergabe',
+    readOn: 'Weiterlesen',
   },
   action: {
     snooze: 'Später',

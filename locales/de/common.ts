@@ -59,4 +59,5 @@ export const common: typeof english = {
     later: '{{minutes}} Minuten später',
     invalid: 'Geben Sie eine Uhrzeit wie 07:30 ein.',
   },
+  weekdayDate: '{{weekday}}, {{date}}',
 };

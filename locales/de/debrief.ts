@@ -34,7 +34,7 @@ export const debrief: typeof english = {
   },
   wording: 'Wortlaut',
   person: 'Person',
-  due: 'Fällig',
+  due: 'Frist',
   noDueDate: 'Ohne Frist',
   owe: 'Von mir',
   owed: 'An mich',

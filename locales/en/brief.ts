@@ -49,6 +49,7 @@ export const brief = {
     position: 'Position in the brief',
     ask: 'Ask about this',
     mini: 'Now playing',
+    readOn: 'Read on',
   },
   action: {
     snooze: 'Snooze',

@@ -56,4 +56,5 @@ export const common = {
     later: '{{minutes}} minutes later',
     invalid: 'Enter a time such as 07:30.',
   },
+  weekdayDate: '{{weekday}} {{date}}',
 };

@@ -51,6 +51,7 @@ export const brief: typeof english = {
     position: 'Position dans le brief',
     ask: 'Poser une question à ce sujet',
     mini: 'En cours d’écoute',
+    readOn: 'Lire la suite',
   },
   action: {
     snooze: 'Reporter',

@@ -58,4 +58,5 @@ export const common: typeof english = {
     later: '{{minutes}} minutes plus tard',
     invalid: 'Saisissez une heure comme 07:30.',
   },
+  weekdayDate: '{{weekday}} {{date}}',
 };

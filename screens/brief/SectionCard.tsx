@@ -1,6 +1,7 @@
 import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Layout';
@@ -17,6 +18,9 @@ import { usePlayer, usePosition } from './PlayerProvider';
 import { SentenceRow } from './SentenceRow';
 
 const NONE = -1;
+/** A longer section unfolds with the voice, so that the other sections are in view at first. */
+const SHOWN_WHOLE = 7;
+const SHOWN_AHEAD = 3;
 
 interface SectionCardProps {
   brief: Brief;
@@ -89,13 +93,18 @@ function Sentences({
   brief,
   section,
   reveal,
+  isSought,
   isCurrent,
 }: SectionCardProps & { isCurrent: boolean }): ReactElement {
+  const t = useText();
   const player = usePlayer();
   const sentences = useMemo(() => sentencesOf(section), [section]);
   const spoken = usePosition(brief, (positionMs) =>
     isCurrent ? indexAt(section.cues, positionMs) : NONE,
   );
+  const [shown, setShown] = useState(sentences.length > SHOWN_WHOLE ? 0 : Infinity);
+  const needed = isCurrent && !isSought ? spoken + 1 + SHOWN_AHEAD : Infinity;
+  if (shown < needed) setShown(needed);
   // The actions stay until the next record comes up, which leaves time to reach for them.
   const actionable = lastSourced(section, spoken);
   const seek = useCallback(
@@ -104,7 +113,7 @@ function Sentences({
   );
   return (
     <Column style={styles.sentences}>
-      {sentences.map((sentence, index) => (
+      {sentences.slice(0, shown).map((sentence, index) => (
         <SentenceRow
           key={index}
           sentence={sentence}
@@ -116,6 +125,14 @@ function Sentences({
           reveal={reveal}
         />
       ))}
+      {shown < sentences.length && (
+        <Button
+          kind="quiet"
+          icon="chevron-down"
+          label={t('brief.player.readOn')}
+          onPress={() => setShown(Infinity)}
+        />
+      )}
     </Column>
   );
 }

@@ -12,7 +12,12 @@ export function layoutFaults(smallestTarget: number) {
 
   return [...document.querySelectorAll<HTMLElement>('body *')].flatMap((element) => {
     const box = element.getBoundingClientRect();
-    if (box.width === 0 || element.closest('[aria-hidden=true], svg')) return [];
+    if (
+      box.width === 0 ||
+      !element.checkVisibility({ visibilityProperty: true }) ||
+      element.closest('[aria-hidden=true], svg')
+    )
+      return [];
     const name = element.getAttribute('aria-label') ?? element.innerText;
     const isControl = element.matches(controls);
     const isText = element.matches('div[dir=auto]');

@@ -4,10 +4,11 @@ import type { UserScope } from '@/backend/records/user-scope';
 import { briefId, deliveryOn } from '@/domain/briefs/timing';
 import { addLocalDays } from '@/domain/local-time';
 
-/** Last night's brief and this morning's, made from the other sample records. */
+/** The latest evening's brief and this morning's, made from the other sample records. */
 export async function addSample(user: UserScope): Promise<void> {
+  const isEvening = deliveryOn(user.profile, 'evening', user.today()).at <= user.server.now();
   const days = [
-    ['evening', addLocalDays(user.today(), -1)],
+    ['evening', addLocalDays(user.today(), isEvening ? 0 : -1)],
     ['morning', user.today()],
   ] as const;
   await Promise.all(
