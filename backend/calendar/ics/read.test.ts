@@ -50,6 +50,8 @@ describe('zones', () => {
 
   test.each([
     ['"(UTC-05:00) Eastern Time (US & Canada)"', '03-20T13:00'],
+    ['Etc/GMT+10', '03-20T19:00'],
+    ['GMT+1', '03-20T08:00'],
     ['Pacific Daylight Time', '03-20T16:00'],
     ['tzone://Microsoft/Utc', '03-20T09:00'],
   ])('%s needs no definition in the file', (zone, start) => {
@@ -95,6 +97,11 @@ describe('series', () => {
       event('DTSTART:20270101T090000Z', `RRULE:FREQ=${unit}`).with(1, `UID:${index}`),
     );
     expect(() => read(file(...series))).toThrow('calendar.errors.tooMany');
+  });
+
+  test('an all-day series takes no hour from its rule', () => {
+    const series = event('DTSTART;VALUE=DATE:20270330', 'RRULE:FREQ=WEEKLY;BYHOUR=9');
+    expect(startsOf(file(series))).toEqual(['03-30T00:00']);
   });
 
   test('a moved instance keeps its key', () => {
@@ -165,6 +172,18 @@ describe('files as they come', () => {
       { name: 'Weber, Jonas', email: 'jonas@example.org', declined: false },
       { name: '', email: 'tom@example.org', declined: true },
     ]);
+  });
+
+  test.each(['ORGANIZER;CN=Car Hire', 'ATTENDEE;CN="Ann:mailto:ann@example.org', 'LOCATION;:Bern'])(
+    'the broken line %s costs no meeting',
+    (line) => {
+      expect(startsOf(file(event('DTSTART:20270320T090000Z', line)))).toEqual(['03-20T09:00']);
+    },
+  );
+
+  test('a series of every minute is counted as unreadable', () => {
+    const flood = event('DTSTART:20270101T090000Z', 'RRULE:FREQ=MINUTELY');
+    expect(read(file(flood))).toMatchObject({ unreadable: 1, occurrences: [] });
   });
 
   test('a damaged event is counted and costs no other', () => {

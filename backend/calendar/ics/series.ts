@@ -47,7 +47,7 @@ function repeat(rule: string, first: Moment, { from, to }: Period): Moment[] {
     maxIterations: mostSteps(openRule),
   })
     .between(new Date(from - DAY), new Date(last), true)
-    .map(({ epochMilliseconds }) => epochMilliseconds);
+    .map(({ epochMilliseconds: at }) => (first.isDate ? midnightOf(at) : at));
   return [first.wallClock, ...wallClocks]
     .map((wallClock) => ({ ...first, wallClock }))
     .filter((start) => !until || !isAfter(start, until));
