@@ -46,6 +46,8 @@ test('a linked mailbox brings contacts and promises, and a reply lands threaded 
   await button('9 people to add as contacts').click();
   await button('Add 9 contacts').click();
   await expect.poll(() => user.list('contacts')).toHaveLength(9);
+  // The screen goes back by itself, which would undo a navigation that began before it.
+  await expect(page).toHaveURL(/accounts$/);
 
   await page.goto('/keeper');
   await button(/^Track: .*revised terms/).click();
