@@ -1,5 +1,5 @@
 import { AppError } from '@/domain/app-error';
-import { oneLine } from '@/domain/drafts/approval';
+import { oneLine } from '@/domain/one-line';
 import { templateWording, type Manner, type Wording } from '@/domain/drafts/template';
 import { formatterFor } from '@/domain/format';
 import { isPrivateAddress, mayReachModel } from '@/domain/mail/private-domains';

@@ -1,7 +1,7 @@
 import type { SendMailOptions } from 'nodemailer';
 
 import { AppError } from '@/domain/app-error';
-import { oneLine } from '@/domain/drafts/approval';
+import { oneLine } from '@/domain/one-line';
 import type { TextKey } from '@/locales';
 
 import type { Sender } from './sender';

@@ -1,7 +1,8 @@
 import { createTransport } from 'nodemailer';
 
 import { AppError } from '@/domain/app-error';
-import { isClosed, oneLine } from '@/domain/drafts/approval';
+import { isClosed } from '@/domain/drafts/approval';
+import { oneLine } from '@/domain/one-line';
 import { domainOf } from '@/domain/mail/private-domains';
 import type { Draft } from '@/types/draft';
 

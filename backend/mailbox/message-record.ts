@@ -1,8 +1,9 @@
 import { triage } from '@/domain/mail/triage';
+import { oneLine } from '@/domain/one-line';
 import type { SyncedMessage } from '@/types/message';
 
 import { derivedId } from '../keys';
-import { oneLine, type Mail, type Person } from './parse-mail';
+import type { Mail, Person } from './parse-mail';
 
 /** Records stay small, because the phone keeps a copy of the newest. */
 const MOST = {

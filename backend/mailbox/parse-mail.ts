@@ -2,6 +2,7 @@ import type { AddressObject, ParsedMail, simpleParser } from 'mailparser';
 
 import { automaticHeaders, automaticKindOf } from '@/domain/mail/automatic';
 import { withoutQuotation } from '@/domain/mail/quotation';
+import { oneLine } from '@/domain/one-line';
 import { emailAddress } from '@/types/common';
 import type { AutomaticKind } from '@/types/message';
 
@@ -33,10 +34,6 @@ export interface Mail {
   text: string;
   attachmentNames: string[];
   automatic: AutomaticKind | null;
-}
-
-export function oneLine(text: string): string {
-  return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 }
 
 function peopleIn(header: AddressObject | AddressObject[] | undefined): Person[] {

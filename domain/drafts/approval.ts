@@ -43,10 +43,6 @@ export function mayHaveBeenSent({ status, error }: Pick<Draft, 'status' | 'error
   return status === 'failed' && error === 'drafts.errors.maybeSent';
 }
 
-export function oneLine(text: string): string {
-  return text.replace(/[\p{Cc}\u2028\u2029]+/gu, ' ').trim();
-}
-
 /** Throws unless the draft is undecided, exactly as it was shown, and fit to send. */
 export function checkApproval(draft: Draft, shown: ShownDraft): void {
   if (!isUndecided(draft)) throw new AppError('drafts.errors.decided');

@@ -1,6 +1,7 @@
 import { limits } from '@/constants/limits';
 import { AppError } from '@/domain/app-error';
 import { hasBrokenAddress, splitAddresses } from '@/domain/contacts/addresses';
+import { oneLine } from '@/domain/one-line';
 import type { Card, CardProblem } from '@/types/contact';
 
 const LONGEST_NAME = 200;
@@ -16,12 +17,8 @@ export interface RawCard {
   notes: string;
 }
 
-function oneLine(text: string): string {
-  return text
-    .replace(/[\u200b\ufeff]/g, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim()
-    .normalize();
+function tidy(text: string): string {
+  return oneLine(text.replace(/[\u200b\ufeff]/g, '')).normalize();
 }
 
 /** Collects what a reader finds, so that both formats are cleaned and limited alike. */
@@ -31,8 +28,8 @@ export class CardList {
 
   /** `source` names the card to the user when it has neither a name nor an address. */
   add(line: number, raw: RawCard, source: string): void {
-    const name = oneLine(raw.name);
-    const company = oneLine(raw.company);
+    const name = tidy(raw.name);
+    const company = tidy(raw.company);
     const notes = raw.notes.replace(/\r\n?/g, '\n').trim();
     const fields = raw.emails.filter(Boolean).map((text) => text.slice(0, LONGEST_ADDRESS_FIELD));
     const broken = fields.filter(hasBrokenAddress);
@@ -54,6 +51,6 @@ export class CardList {
   }
 
   report(line: number, label: string, reason: CardProblem['reason']): void {
-    this.problems.push({ line, label: oneLine(label).slice(0, LONGEST_LABEL), reason });
+    this.problems.push({ line, label: tidy(label).slice(0, LONGEST_LABEL), reason });
   }
 }
