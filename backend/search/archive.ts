@@ -13,7 +13,7 @@ const PAGES = 'searchPages';
 /** Small, since a result needs one listing of its page. */
 const LISTINGS_PER_PAGE = 250;
 /** Pages grow with the index up to Firestore's limit, so that a query reads few at any size. */
-const TERM_PAGES = 32;
+const TERM_PAGES = 80;
 const PAGE_BYTES = { least: 30_000, most: 900_000 };
 const PAGES_PER_WRITE = { terms: 8, listings: 100 };
 
