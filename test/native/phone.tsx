@@ -73,9 +73,10 @@ afterEach(() => {
 export const settle = () => act(() => jest.advanceTimersByTimeAsync(1_500));
 
 /** Starts the real app, offline, on a phone that holds an account. */
-export async function launch(path = '', profile = {}) {
+export async function launch(path = '', { profile = {}, rows = {} } = {}) {
   await AsyncStorage.clear();
   const disk = await storeAccount(AsyncStorage, profile);
+  await disk.write(rows);
   AppState.currentState = 'active';
   getLinkingURL.mockReturnValue(`dayward://${path}`);
   Linking.getInitialURL.mockResolvedValue(`dayward://${path}`);
