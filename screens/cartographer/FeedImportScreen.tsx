@@ -1,17 +1,15 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { PageHeader } from '@/components/Headers';
-import { Column, Divider } from '@/components/Layout';
+import { Divider, ListControls } from '@/components/Layout';
 import { List } from '@/components/List';
 import { ChoiceRow } from '@/components/ListRows';
 import { ErrorNotice, Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { limits } from '@/constants/limits';
-import { space } from '@/constants/theme';
 import { foldText } from '@/domain/fold-text';
 import { useOnline } from '@/hooks/use-runtime';
 import { useErrorText, useText } from '@/hooks/use-text';
@@ -114,7 +112,7 @@ function FeedChoice({
   );
   return (
     <Screen scroll={false} header={header} footer={footer} offlineDetail={t('feeds.offline')}>
-      <Column gap="sm" style={styles.top}>
+      <ListControls>
         <SearchField
           label={t('feeds.opml.search', { count: listed.length })}
           value={query}
@@ -125,7 +123,7 @@ function FeedChoice({
             ? t('feeds.opml.room', { count: room })
             : t('feeds.errors.limit', { most: limits.feeds })}
         </Notice>
-      </Column>
+      </ListControls>
       <List
         data={listed.filter(({ title, url }) =>
           foldText(`${title} ${url}`).includes(foldText(query.trim())),
@@ -137,5 +135,3 @@ function FeedChoice({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ top: { paddingHorizontal: space.md, paddingBottom: space.xs } });

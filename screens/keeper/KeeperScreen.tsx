@@ -1,12 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
+import { ChatButton } from '@/components/ChatButton';
 import { TabHeader } from '@/components/Headers';
 import { IconButton } from '@/components/IconButton';
+import { ListControls } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { SegmentedTabs } from '@/components/SegmentedTabs';
-import { space } from '@/constants/theme';
 import { commitmentGrouper } from '@/domain/commitments';
 import { isUndecided } from '@/domain/drafts/approval';
 import { groupBy } from '@/domain/lists';
@@ -14,7 +14,6 @@ import { useNow } from '@/hooks/use-now';
 import { useProfile } from '@/hooks/use-profile';
 import { useRecord, useRecords, useTable } from '@/hooks/use-records';
 import { useText } from '@/hooks/use-text';
-import { chatHref } from '@/lib/links';
 
 import { addCommitment, KeeperList, keeperTabs, type KeeperTab } from './KeeperList';
 
@@ -63,20 +62,14 @@ export function KeeperScreen(): ReactElement {
       header={
         <TabHeader overline={useSummary()} title={t('common.tabs.keeper')}>
           <IconButton icon="plus" label={t('keeper.add')} onPress={() => addCommitment(tab)} />
-          <IconButton
-            icon="message-circle"
-            label={t('keeper.ask')}
-            onPress={() => router.push(chatHref('keeper'))}
-          />
+          <ChatButton label={t('keeper.ask')} pillar="keeper" />
         </TabHeader>
       }
     >
-      <View style={styles.tabs}>
+      <ListControls>
         <SegmentedTabs options={options} value={tab} onChange={pickTab} />
-      </View>
+      </ListControls>
       <KeeperList tab={tab} firstSuggestionId={params.suggestion} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ tabs: { paddingHorizontal: space.md, paddingBottom: 12 } });

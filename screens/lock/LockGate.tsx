@@ -1,11 +1,11 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { FullWindowOverlay } from 'react-native-screens';
 import { useStore } from 'zustand';
 
+import { Overlay } from '@/components/Overlay';
 import { colors } from '@/constants/theme';
-import { useRuntime } from '@/hooks/use-runtime';
+import { useIsLocked, useRuntime } from '@/hooks/use-runtime';
 
 import { BrandPage } from '../sign-in/BrandPage';
 import { LockScreen } from './LockScreen';
@@ -16,8 +16,8 @@ import { LockScreen } from './LockScreen';
  */
 export function LockGate({ children }: { children: ReactNode }): ReactElement {
   const { lock, services } = useRuntime();
-  const { isEnabled, isAdmitted, isInFront } = useStore(lock);
-  const isLocked = isEnabled && !isAdmitted;
+  const { isEnabled, isInFront } = useStore(lock);
+  const isLocked = useIsLocked();
   const isCovered = isLocked || (isEnabled && !isInFront);
 
   useEffect(() => void services.biometrics.hideFromSwitcher(isEnabled), [services, isEnabled]);
@@ -27,32 +27,21 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
 
   return (
     <>
-      <View aria-hidden={isLocked} style={[styles.fill, isLocked && styles.hidden]}>
+      <View
+        collapsable={false}
+        aria-hidden={isLocked}
+        style={[styles.fill, isLocked && styles.hidden]}
+      >
         {children}
       </View>
       {isCovered && (
-        <AboveEverything>
+        <Overlay label="Dayward" onEscape={BackHandler.exitApp}>
           <SafeAreaProvider style={styles.fill}>
             {isLocked ? <LockScreen /> : <BrandPage title="Dayward" />}
           </SafeAreaProvider>
-        </AboveEverything>
+        </Overlay>
       )}
     </>
-  );
-}
-
-/** Modals live in windows of their own, and iOS cannot present one over another from the root. */
-function AboveEverything({ children }: { children: ReactNode }): ReactElement {
-  if (Platform.OS === 'ios') return <FullWindowOverlay>{children}</FullWindowOverlay>;
-  return (
-    <Modal
-      aria-label="Dayward"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={BackHandler.exitApp}
-    >
-      {children}
-    </Modal>
   );
 }
 

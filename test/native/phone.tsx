@@ -59,6 +59,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 let complaints;
 beforeEach(() => {
   jest.useFakeTimers();
+  // The phone is never idle, so each test draws only the tabs that it visits.
+  global.requestIdleCallback = () => undefined;
   jest.clearAllMocks();
   complaints = [];
   for (const level of ['error', 'warn'])
