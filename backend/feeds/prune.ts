@@ -5,7 +5,7 @@ import type { Feed } from '@/types/feed';
 import type { UserScope } from '../records/user-scope';
 import { SOURCES } from './sources';
 
-export const KEPT_FOR = 14 * DAY;
+const KEPT_FOR = 14 * DAY;
 
 function removeSignals(user: UserScope, signals: readonly { id: string }[]): Promise<void> {
   return user.writeEach(signals, (transaction, { id }) => transaction.remove('signals', id));

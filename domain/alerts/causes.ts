@@ -15,7 +15,7 @@ export const ALERT_CHECK_GAP_MS = HOUR;
  */
 export type AlertContent = Pick<Alert, 'id' | 'kind' | 'title' | 'body' | 'subject' | 'showAt'>;
 
-export function driftAlertId({ id, lastInteractionAt, cadenceDays }: Contact): string {
+function driftAlertId({ id, lastInteractionAt, cadenceDays }: Contact): string {
   return `drift-${id}-${lastInteractionAt}-${cadenceDays}`;
 }
 

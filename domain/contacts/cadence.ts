@@ -1,4 +1,4 @@
-export const usualCadences = [7, 14, 30, 60, 90, 180] as const;
+const usualCadences = [7, 14, 30, 60, 90, 180] as const;
 
 /** One or two exchanges show no rhythm, and should not soon lead to an alert. */
 const FEWEST_DAYS = 3;

@@ -33,7 +33,7 @@ const outlook = known(
 );
 const zoho = known('Zoho Mail', 'zoho.com zohomail.com', 'imap.zoho.com', smtps('smtp.zoho.com'));
 
-export const knownProviders: MailProvider[] = [
+const knownProviders: MailProvider[] = [
   gmail,
   outlook,
   zoho,
