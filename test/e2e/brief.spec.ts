@@ -213,7 +213,7 @@ test('each sentence offers its action, and shows what has been dealt with', asyn
     await button(page, sentence).click();
     await actionOf(sentence, action).click();
     await expect(page).toHaveURL(screen);
-    await page.goBack();
+    await button(page, 'Back').click();
   }
   await expect(actionOf(/Return the terms/i, 'Review the draft')).toBeVisible();
   const drafts = await user.list('drafts');

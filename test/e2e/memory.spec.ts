@@ -129,7 +129,10 @@ test('the server adds what is too old for the device, which alone answers offlin
     }),
   );
   await user.put('contacts', 'beat', { name: 'Beat Müller', company: 'Zürich Rail' });
-  await open('/search');
+  await open('/arbiter');
+  await expect(page.getByText('Beat Müller')).toBeVisible();
+  await page.getByRole('tab', { name: 'Atlas' }).click();
+  await press(page, 'Memory Search');
   await page.getByRole('searchbox').fill('zurich');
   const oldBrief = page.getByRole('button', { name: /Snow in Zürich/ });
   await expect(oldBrief).toBeVisible();
