@@ -32,7 +32,7 @@ export const signIn: typeof english = {
     register: {
       offer: 'Créer un compte',
       title: 'Créez votre compte',
-      subtitle: 'Votre premier brief est à une minute.',
+      subtitle: 'Votre premier brief dans une minute.',
       submit: 'Créer le compte',
     },
     link: {

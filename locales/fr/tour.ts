@@ -18,7 +18,7 @@ export const tour: typeof english = {
   pillars: {
     label: 'Trois piliers',
     title: 'Une équipe de trois',
-    text: 'Keeper suit les promesses. Arbiter entretient vos contacts. Cartographer veille sur l’actualité et évalue vos hypothèses. Chacun a son chat.',
+    text: 'Keeper suit les promesses. Arbiter entretient vos contacts. Cartographer veille sur l’actualité et évalue vos hypothèses. Vous pouvez discuter avec chacun.',
   },
   tools: {
     label: 'Outils',

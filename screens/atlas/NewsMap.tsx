@@ -63,7 +63,7 @@ export function NewsMap(): ReactElement {
             onFocus={setFocus}
           />
         )}
-        <LinearGradient colors={[colors.ground, 'transparent']} style={[styles.fade, styles.top]} />
+        <LinearGradient colors={[colors.ground, 'transparent']} style={styles.fade} />
         {hasNoFeed ? (
           <FirstFeed />
         ) : (
@@ -75,10 +75,6 @@ export function NewsMap(): ReactElement {
             raisedHeight={frame?.height ?? restingHeight}
           />
         )}
-        <LinearGradient
-          colors={['transparent', colors.ground, colors.ground]}
-          style={[styles.fade, { bottom: 0, height: tabBarSpace + space.md }]}
-        />
       </View>
     </>
   );
@@ -86,6 +82,12 @@ export function NewsMap(): ReactElement {
 
 const styles = StyleSheet.create({
   stage: { flex: 1 },
-  fade: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
-  top: { top: 0, height: space.md },
+  fade: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    height: space.md,
+    pointerEvents: 'none',
+  },
 });

@@ -12,6 +12,7 @@ import { space } from '@/constants/theme';
 import { DAY } from '@/constants/time';
 import { latestBrief, statusOf } from '@/domain/briefs/status';
 import { localDateOf } from '@/domain/local-time';
+import { useIsShortPhone } from '@/hooks/use-is-short-phone';
 import { useNow } from '@/hooks/use-now';
 import { useFormat, useProfile } from '@/hooks/use-profile';
 import { useIsReady, useTable } from '@/hooks/use-records';
@@ -33,12 +34,13 @@ export function BriefCard(): ReactElement {
   const brief = useTable('briefs', ({ all }) => latestBrief(all));
   const isReady = useIsReady('briefs');
   const isNewcomer = useNow() - useProfile().createdAt < NEWCOMER_FOR;
+  const hasRoom = !useIsShortPhone();
   return (
     <Column gap="sm">
       <Card highlighted style={styles.card}>
         {brief ? <LatestBrief brief={brief} /> : isReady && <FirstBrief />}
       </Card>
-      {brief && isNewcomer && <ConnectPrompt />}
+      {brief && isNewcomer && hasRoom && <ConnectPrompt />}
     </Column>
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 
 import { Icon, type IconName } from '@/components/Icon';
 import { colors, type Tone } from '@/constants/theme';
+import { useIsShortPhone } from '@/hooks/use-is-short-phone';
 
 const [WIDTH, HEIGHT] = [272, 240];
 
@@ -203,12 +204,9 @@ const pictures = {
 
 export type TourTopic = keyof typeof pictures;
 
-/** Below this height the picture gives way to the text. */
-const SHORT_PHONE = 720;
-
 export function TourPicture({ topic }: { topic: TourTopic }): ReactElement {
   const { shapes, icons }: Picture = pictures[topic];
-  const scale = useWindowDimensions().height < SHORT_PHONE ? 0.7 : 1;
+  const scale = useIsShortPhone() ? 0.7 : 1;
   const fitted = { transform: [{ scale }], marginVertical: (HEIGHT * (scale - 1)) / 2 };
   return (
     <View aria-hidden style={[styles.picture, fitted]}>

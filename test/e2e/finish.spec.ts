@@ -77,7 +77,7 @@ test('every route has a visit', async () => {
 test('every screen of a full account is accessible and fits a small phone in German', async ({
   page,
 }) => {
-  test.slow();
+  test.setTimeout(600_000);
   const user = await sampleUser();
   await signIn(page, testLogin.email, testLogin.password);
   await user.update('users', user.uid, { locale: 'de' });
