@@ -34,10 +34,10 @@ export function NewsMap(): ReactElement {
     const feedIds = new Set(subject.split('/'));
     return atlasContentOf(signals.filter(({ feedId }) => feedIds.has(feedId)));
   }, [signals, subject]);
-  // The map follows a step behind, so that it holds up neither the first draw nor a tap.
-  const map = useDeferredValue(
-    useMemo(() => frame && { frame, content, subject }, [frame, content, subject]),
-  );
+  const wanted = useMemo(() => frame && { frame, content, subject }, [frame, content, subject]);
+  // The map is drawn before the list's hidden rows. After that it lags, so as not to hold up a tap.
+  const lagging = useDeferredValue(wanted);
+  const map = lagging ?? wanted;
 
   function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     const { width, height } = layout;
@@ -72,7 +72,7 @@ export function NewsMap(): ReactElement {
             focus={focus}
             onFocus={setFocus}
             restingHeight={restingHeight}
-            raisedHeight={frame?.height ?? restingHeight}
+            raisedHeight={lagging?.frame.height ?? restingHeight}
           />
         )}
       </View>
