@@ -42,6 +42,8 @@ test('an interrupted write leaves the earlier session whole', async () => {
 });
 
 test('Firebase restores its session from secure storage while offline', async () => {
+  // Or its request's time-out keeps Jest waiting for a minute.
+  jest.useFakeTimers();
   const stsTokenManager = { refreshToken: 'refresh', accessToken: 'access', expirationTime: 0 };
   await secureStorage.setItem(
     KEY,
