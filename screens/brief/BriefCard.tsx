@@ -94,7 +94,9 @@ function LatestBrief({ brief }: { brief: Brief }): ReactElement {
         onPress={() => openBrief(brief.id)}
         style={styles.text}
       >
-        <Text weight="semibold">{title}</Text>
+        <Text weight="semibold" maxFontSizeMultiplier={1.3}>
+          {title}
+        </Text>
         <Text size="caption" tone={hasFailed ? 'danger' : 'muted'} numberOfLines={2}>
           {summary}
         </Text>
