@@ -6,7 +6,11 @@ import { sampleFile } from '../support/samples';
 
 function verdictsOn(file) {
   const bytes = sampleFile('commitments', file);
-  const labels = bytes.toString().trim().split('\n').map((line) => JSON.parse(line).label);
+  const labels = bytes
+    .toString()
+    .trim()
+    .split('\n')
+    .map((line) => JSON.parse(line).label);
   return inspect(bytes).map(({ promise }, index) => ({ promise, label: labels[index] }));
 }
 
