@@ -58,7 +58,7 @@ function DevPage({ ports }: { ports: Ports }): React.JSX.Element {
         </p>
         <h2>Caught mail</h2>
         <p>
-          No mail leaves this computer.{' '}
+          Sign-in mail, and drafts sent without a mailbox, end here.{' '}
           <a href="/" target="_self">
             Check for new mail
           </a>
