@@ -76,13 +76,7 @@ interface PictureProps extends Size {
 }
 
 function Picture({ left, top, width, height, zoom, children }: PictureProps): ReactElement {
-  // The perspective changes nothing in sight. It has a browser keep the picture as a texture.
-  const transform = [
-    { perspective: 1_000 },
-    { translateX: left },
-    { translateY: top },
-    { scale: 1 / zoom },
-  ];
+  const transform = [{ translateX: left }, { translateY: top }, { scale: 1 / zoom }];
   const size = { width: width * zoom, height: height * zoom };
   return (
     <View style={[styles.layer, styles.sea, size, { transform }]}>
@@ -106,5 +100,6 @@ const styles = StyleSheet.create({
     transformOrigin: 'left top',
     pointerEvents: 'none',
   },
-  sea: { backgroundColor: colors.ground },
+  // Without `willChange`, a browser draws every outline again on each frame of a pan.
+  sea: { backgroundColor: colors.ground, willChange: 'transform' },
 });
